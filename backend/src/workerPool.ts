@@ -1,0 +1,19 @@
+import { extname } from 'node:path';
+import { Tinypool, type Options } from 'tinypool';
+
+// This module sits one level below backend/ both as source (src/*.ts) and when built (dist/*.js).
+const MODULE_EXTENSION = extname(import.meta.url);
+
+/** Runs `workers/<moduleName>` in child processes, so that its CPU time and memory stay out of the server's. */
+export function createWorkerPool(moduleName: string, options: Options = {}): Tinypool {
+  return new Tinypool({
+    filename: new URL(`./workers/${moduleName}${MODULE_EXTENSION}`, import.meta.url).href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    execArgv: MODULE_EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 10 * 60_000,
+    ...options,
+  });
+}

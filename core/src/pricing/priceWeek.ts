@@ -1,0 +1,106 @@
+import { HOUR_MS } from '../calendar';
+import { divideAndRound, toHundredths } from '../money';
+import type { CompanyWeek } from './companyWeek';
+import { DAILY_RULES, getExcessMs } from './dailyOvertime';
+import type { ClassifiedSegment, LaborCost, WorkSegment } from './pricingTypes';
+import { listWorkSegments, type WorkRecord } from './workSegments';
+
+/** Double time is never paid below the company's overtime multiplier. */
+export function getDoubleTimeMultiplier(otMultiplier: number): number {
+  return Math.max(2, otMultiplier);
+}
+
+/** Multiplies exactly and rounds once. */
+export function priceDuration(durationMs: number, hourlyRateCents: number, multiplier = 1): number {
+  return divideAndRound(BigInt(durationMs) * BigInt(hourlyRateCents) * toHundredths(multiplier), BigInt(HOUR_MS) * 100n);
+}
+
+/** Time that earns a daily premium does not count toward the weekly threshold, so no hour earns a premium twice. */
+function classifySegments(segments: WorkSegment[], week: CompanyWeek): ClassifiedSegment[] {
+  const applyDailyRule = DAILY_RULES[week.overtime.overtimeRule];
+  const classifiedSegments: ClassifiedSegment[] = [];
+  const earlierSegments: WorkSegment[] = [];
+  let weekRegularMs = 0;
+
+  for (const segment of segments) {
+    if (segment.date >= week.from) {
+      const { overtimeMs, doubleTimeMs } = applyDailyRule(segment, earlierSegments, week);
+      const straightMs = segment.durationMs - overtimeMs - doubleTimeMs;
+      const weeklyOvertimeMs = getExcessMs(weekRegularMs, straightMs, week.overtime.otThresholdHours);
+      const regularMs = straightMs - weeklyOvertimeMs;
+      classifiedSegments.push({ ...segment, regularMs, overtimeMs: overtimeMs + weeklyOvertimeMs, doubleTimeMs });
+      weekRegularMs += regularMs;
+    }
+    if (segment.durationMs > 0) earlierSegments.push(segment);
+  }
+  return classifiedSegments;
+}
+
+/**
+ * Each (rate, kind of time) bucket keeps an exact running total, and a segment costs the change in the
+ * rounded total. The entries' costs therefore add up to what payroll pays, to the cent.
+ */
+function priceSegments(segments: ClassifiedSegment[], otMultiplier: number): LaborCost[] {
+  const multipliers = { regularMs: 1, overtimeMs: otMultiplier, doubleTimeMs: getDoubleTimeMultiplier(otMultiplier) };
+  const bucketTotalsMs = new Map<string, number>();
+
+  function addToBucket(segment: ClassifiedSegment, kind: keyof typeof multipliers): number {
+    const rateCents = segment.hourlyRateCents;
+    if (rateCents === null || segment[kind] === 0) return 0;
+    const bucketKey = `${kind}:${rateCents}`;
+    const previousMs = bucketTotalsMs.get(bucketKey) ?? 0;
+    const totalMs = previousMs + segment[kind];
+    bucketTotalsMs.set(bucketKey, totalMs);
+    return priceDuration(totalMs, rateCents, multipliers[kind]) - priceDuration(previousMs, rateCents, multipliers[kind]);
+  }
+
+  return segments.map((segment) => {
+    const { startMs, durationMs, ...fields } = segment;
+    const regularCents = addToBucket(segment, 'regularMs');
+    const overtimeCents = addToBucket(segment, 'overtimeMs');
+    const doubleTimeCents = addToBucket(segment, 'doubleTimeMs');
+    const costCents = segment.hourlyRateCents === null ? null : regularCents + overtimeCents + doubleTimeCents;
+    return { ...fields, regularCents, overtimeCents, doubleTimeCents, supplementCents: 0, costCents };
+  });
+}
+
+/** The premium at the week's weighted-average rate, less the premium at the rates in effect (29 CFR 778.115). */
+function calculateSupplement(segments: ClassifiedSegment[], otMultiplier: number): number {
+  const overtimePremium = toHundredths(otMultiplier) - 100n;
+  const doubleTimePremium = toHundredths(getDoubleTimeMultiplier(otMultiplier)) - 100n;
+  let totalMs = 0n;
+  let straightPay = 0n;
+  let totalPremiumMs = 0n;
+  let premiumPay = 0n;
+
+  for (const { hourlyRateCents, durationMs, overtimeMs, doubleTimeMs } of segments) {
+    if (hourlyRateCents === null) continue;
+    const premiumMs = BigInt(overtimeMs) * overtimePremium + BigInt(doubleTimeMs) * doubleTimePremium;
+    totalMs += BigInt(durationMs);
+    straightPay += BigInt(durationMs) * BigInt(hourlyRateCents);
+    totalPremiumMs += premiumMs;
+    premiumPay += premiumMs * BigInt(hourlyRateCents);
+  }
+  if (totalPremiumMs === 0n) return 0;
+
+  // The average rate is straightPay / totalMs. Both terms are scaled by totalMs to divide only once.
+  const shortfall = straightPay * totalPremiumMs - premiumPay * totalMs;
+  return Math.max(0, divideAndRound(shortfall, totalMs * BigInt(HOUR_MS) * 100n));
+}
+
+/**
+ * Prices one worker's company week across all projects. Every labor figure in the product comes from here.
+ * `record.entries` must include all that overlap the week or `week.previousDay`; others are ignored.
+ */
+export function priceWeek(record: WorkRecord, week: CompanyWeek): LaborCost[] {
+  const segments = classifySegments(listWorkSegments(record, [week.previousDay, ...week.days]), week);
+  const costs = priceSegments(segments, week.overtime.otMultiplier);
+
+  const supplementCents = calculateSupplement(segments, week.overtime.otMultiplier);
+  const lastOvertimeCost = costs.filter((cost) => cost.costCents !== null && cost.overtimeMs + cost.doubleTimeMs > 0).pop();
+  return costs.map((cost) =>
+    cost === lastOvertimeCost && cost.costCents !== null
+      ? { ...cost, supplementCents, costCents: cost.costCents + supplementCents }
+      : cost,
+  );
+}

@@ -1,0 +1,56 @@
+import { getLocalDate, toEpochMs, truncateToMinute, type LocalDate } from '../calendar';
+import type { CalendarDay } from './companyWeek';
+import type { PricingEntry, PricingRate, WorkSegment } from './pricingTypes';
+
+export interface PaidInterval {
+  startMs: number;
+  endMs: number;
+}
+
+/** A closed entry is paid by the clock minute. An open entry counts exactly, up to `nowMs`. */
+export function getPaidInterval(entry: Omit<PricingEntry, 'id'>, nowMs: number): PaidInterval {
+  if (entry.clockOut !== null) {
+    return { startMs: truncateToMinute(entry.clockIn), endMs: truncateToMinute(entry.clockOut) };
+  }
+  const startMs = toEpochMs(entry.clockIn);
+  return { startMs, endMs: Math.max(startMs, nowMs) };
+}
+
+export function findEffectiveRate<Rate extends { effectiveFrom: LocalDate }>(
+  rates: readonly Rate[],
+  date: LocalDate,
+): Rate | undefined {
+  const startedRates = rates.filter((rate) => rate.effectiveFrom <= date);
+  return startedRates.sort((first, second) => (first.effectiveFrom < second.effectiveFrom ? 1 : -1))[0];
+}
+
+export interface WorkRecord {
+  /** One worker's entries, on all projects, in any order. */
+  entries: readonly PricingEntry[];
+  rates: readonly PricingRate[];
+  timeZone: string;
+  nowMs: number;
+}
+
+function splitEntry(entry: PricingEntry, days: CalendarDay[], { rates, timeZone, nowMs }: WorkRecord): WorkSegment[] {
+  const { startMs, endMs } = getPaidInterval(entry, nowMs);
+  const clockInDay = days.find((day) => day.startMs <= startMs && startMs < day.endMs);
+  const workedDays = days.filter((day) => day === clockInDay || (startMs < day.endMs && endMs > day.startMs));
+  if (workedDays.length === 0) return [];
+
+  const rate = findEffectiveRate(rates, clockInDay?.date ?? getLocalDate(startMs, timeZone));
+  return workedDays.map((day) => ({
+    timeEntryId: entry.id,
+    date: day.date,
+    startMs: Math.max(startMs, day.startMs),
+    durationMs: Math.min(endMs, day.endMs) - Math.max(startMs, day.startMs),
+    hourlyRateCents: rate?.hourlyRateCents ?? null,
+  }));
+}
+
+/** Splits the entries at local midnight and returns the parts within `days`, in chronological order. */
+export function listWorkSegments(record: WorkRecord, days: CalendarDay[]): WorkSegment[] {
+  return record.entries
+    .flatMap((entry) => splitEntry(entry, days, record))
+    .sort((first, second) => first.startMs - second.startMs || first.durationMs - second.durationMs);
+}
