@@ -1,4 +1,7 @@
 import type { LocalDate } from '@finish-tally/core/calendar';
+import { Mutex } from 'es-toolkit';
+import type { Tinypool } from 'tinypool';
+import { createWorkerPool } from '../workerPool';
 
 /** A rectangle in fractions (0 to 1) of the upright image's width and height. */
 export interface ImageRegion {
@@ -29,4 +32,66 @@ export interface ReceiptReader {
   /** `image` is a JPEG with its EXIF orientation applied. `knownVendors` are the company's past vendors. */
   readReceipt(image: Buffer, knownVendors: string[]): Promise<ReceiptReading>;
   close(): Promise<void>;
+}
+
+export interface ReceiptReadingTask {
+  image: Uint8Array;
+  knownVendors: string[];
+}
+
+const DEFAULT_TIMEOUT_MS = 60_000;
+
+// ONNX Runtime sends telemetry unless this is in the environment before the library loads.
+const WORKER_ENVIRONMENT = { ORT_DISABLE_TELEMETRY: '1' };
+
+function createReceiptPool(): Tinypool {
+  const pool = createWorkerPool('receiptWorker', { env: WORKER_ENVIRONMENT });
+  // The pool emits `error` when its child exits between tasks. Without a listener, that would end the server.
+  pool.on('error', (error: Error) => process.emitWarning(`Receipt worker failed: ${error.message}`));
+  return pool;
+}
+
+function runTask(pool: Tinypool, task: ReceiptReadingTask, timeoutMs: number): Promise<ReceiptReading> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`Receipt reading exceeded timeoutMs (${timeoutMs})`)), timeoutMs);
+    // A child that exits during startup leaves the task queued; only this event reports it.
+    pool.once('error', reject);
+    void pool
+      .run(task)
+      .then(resolve, reject)
+      .finally(() => {
+        clearTimeout(timer);
+        pool.off('error', reject);
+      });
+  });
+}
+
+/**
+ * Reads one receipt at a time in a child process, which starts with the first read and is replaced after a failure.
+ * `timeoutMs` excludes the time that a read waits for earlier ones.
+ */
+export function createReceiptReader(timeoutMs: number = DEFAULT_TIMEOUT_MS): ReceiptReader {
+  const mutex = new Mutex();
+  let pool = createReceiptPool();
+  let isClosed = false;
+
+  return {
+    async readReceipt(image, knownVendors) {
+      await mutex.acquire();
+      try {
+        if (isClosed) throw new Error('ReceiptReader is closed');
+        return await runTask(pool, { image, knownVendors }, timeoutMs);
+      } catch (error) {
+        await pool.destroy();
+        pool = createReceiptPool();
+        throw error;
+      } finally {
+        mutex.release();
+      }
+    },
+    async close() {
+      isClosed = true;
+      await pool.destroy();
+    },
+  };
 }
