@@ -1,0 +1,32 @@
+/** Name prefixes of the packages that publish no CommonJS build. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@formatjs',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/frontend/**/*.test.{ts,tsx}', '<rootDir>/test/screens/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      // These are part of the transformer itself.
+      '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+    ],
+    clearMocks: true,
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // React Native loads components lazily, so with an empty cache the first render includes their transformation.
+  testTimeout: 120_000,
+};
