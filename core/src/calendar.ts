@@ -91,7 +91,18 @@ export function getWeekRange(date: LocalDate, weekStart: number): DateRange {
   return { from, to: addDays(from, 6) };
 }
 
+// Intl also accepts abbreviations ("EST") and fixed offsets ("-06:00"), which have no daylight-saving rules.
+const TIME_ZONE_PATTERN = /^(?:UTC|[A-Z][A-Za-z]+(?:\/[A-Z][A-Za-z_-]+){1,2})$/;
+
+/** Accepts `UTC` and IANA `Area/Location` names. Avoids `tzOffset`, which caches every spelling that it is given. */
 export function isValidTimeZone(timeZone: string): boolean {
-  // tzOffset also accepts fixed offsets such as "-06:00", which have no daylight-saving rules.
-  return !/[+-]\d\d/.test(timeZone) && !Number.isNaN(tzOffset(timeZone, new Date(0)));
+  if (!TIME_ZONE_PATTERN.test(timeZone)) return false;
+  try {
+    const canonicalName = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    const isAlias = canonicalName.toLowerCase() !== timeZone.toLowerCase();
+    return isAlias || canonicalName === timeZone;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
 }

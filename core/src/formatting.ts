@@ -27,7 +27,7 @@ export function formatNumber(value: number): string {
 function splitDuration(durationMs: number): { hours: string; minutes: string } {
   const minuteCount = Math.floor(Math.abs(durationMs) / MINUTE_MS);
   return {
-    hours: `${durationMs < 0 ? '-' : ''}${Math.floor(minuteCount / 60)}`,
+    hours: `${durationMs < 0 && minuteCount > 0 ? '-' : ''}${Math.floor(minuteCount / 60)}`,
     minutes: String(minuteCount % 60).padStart(2, '0'),
   };
 }
@@ -77,7 +77,8 @@ const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 function getDateFormat(language: Language, style: DateStyle): Intl.DateTimeFormat {
   const key = `${language}:${style}`;
-  const dateFormat = dateFormats.get(key) ?? new Intl.DateTimeFormat(language, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  const dateFormat =
+    dateFormats.get(key) ?? new Intl.DateTimeFormat(language, { ...DATE_STYLES[style], timeZone: 'UTC' });
   dateFormats.set(key, dateFormat);
   return dateFormat;
 }
@@ -88,8 +89,11 @@ export function formatDate(date: LocalDate, language: Language, style: DateStyle
 
 /** `Jan 4 – 10`, or `Jan 4 – 10, 2027` with the `withYear` style. */
 export function formatDateRange({ from, to }: DateRange, language: Language, style: DateStyle = 'monthDay'): string {
+  // Across a year boundary, native Intl adds the years and the FormatJS polyfill does not.
+  const needsYears = style === 'monthDay' && from.slice(0, 4) !== to.slice(0, 4);
+  const dateFormat = getDateFormat(language, needsYears ? 'withYear' : style);
   // CLDR separates the ends with thin spaces, which embedded PDF fonts may lack.
-  return getDateFormat(language, style).formatRange(new Date(from), new Date(to)).replace(/\s/g, ' ');
+  return dateFormat.formatRange(new Date(from), new Date(to)).replace(/\s/g, ' ');
 }
 
 /** `Fri, Jan 8, 7:02 AM` */
@@ -100,5 +104,8 @@ export function formatDateTime(instant: Instant, timeZone: string, language: Lan
 /** `LO` for Luis Ortega. */
 export function formatInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map((word) => Array.from(word)[0]).join('').toUpperCase();
+  return words
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }

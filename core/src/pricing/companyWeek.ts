@@ -16,11 +16,13 @@ export interface CompanyWeek extends DateRange {
   days: CalendarDay[];
   /** Nevada's workday and Colorado's consecutive hours can begin on the day before the week. */
   previousDay: CalendarDay;
+  /** An overnight entry that ends on `previousDay` starts on this day. */
+  secondPreviousDay: CalendarDay;
   overtime: OvertimeSettings;
 }
 
-function getCalendarDay(date: LocalDate, timeZone: string): CalendarDay {
-  return { date, startMs: getStartOfDayMs(date, timeZone), endMs: getStartOfDayMs(addDays(date, 1), timeZone) };
+function getCalendarDay(date: LocalDate, timeZone: string, startMs = getStartOfDayMs(date, timeZone)): CalendarDay {
+  return { date, startMs, endMs: getStartOfDayMs(addDays(date, 1), timeZone) };
 }
 
 function getOvertimeSettings(weekStartDate: LocalDate, settings: PricingSettings): OvertimeSettings {
@@ -30,16 +32,21 @@ function getOvertimeSettings(weekStartDate: LocalDate, settings: PricingSettings
 }
 
 export function getCompanyWeek(date: LocalDate, settings: PricingSettings): CompanyWeek {
-  const range = getWeekRange(date, settings.weekStart);
-  const previousDay = getCalendarDay(addDays(range.from, -1), settings.timeZone);
-  return {
-    ...range,
-    startMs: previousDay.endMs,
-    endMs: getStartOfDayMs(addDays(range.to, 1), settings.timeZone),
-    days: listDates(range).map((day) => getCalendarDay(day, settings.timeZone)),
-    previousDay,
-    overtime: getOvertimeSettings(range.from, settings),
-  };
+  const { timeZone, weekStart } = settings;
+  const { from, to } = getWeekRange(date, weekStart);
+  const secondPreviousDay = getCalendarDay(addDays(from, -2), timeZone);
+  const previousDay = getCalendarDay(addDays(from, -1), timeZone, secondPreviousDay.endMs);
+
+  // Each day starts where the last one ended, which halves the time zone look-ups.
+  const days: CalendarDay[] = [];
+  let lastDay = previousDay;
+  for (const dayDate of listDates({ from, to })) {
+    lastDay = getCalendarDay(dayDate, timeZone, lastDay.endMs);
+    days.push(lastDay);
+  }
+
+  const overtime = getOvertimeSettings(from, settings);
+  return { from, to, startMs: previousDay.endMs, endMs: lastDay.endMs, days, previousDay, secondPreviousDay, overtime };
 }
 
 /** Lists the company weeks that overlap `range`, oldest first. */

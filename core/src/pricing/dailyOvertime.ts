@@ -13,7 +13,7 @@ export interface DailyPremium {
   doubleTimeMs: number;
 }
 
-/** `earlierSegments` is chronological and starts on the day before the week. */
+/** `earlierSegments` is chronological and includes the entries that overlap `week.previousDay`. */
 type DailyRule = (segment: WorkSegment, earlierSegments: WorkSegment[], week: CompanyWeek) => DailyPremium;
 
 function sumDurations(segments: WorkSegment[]): number {

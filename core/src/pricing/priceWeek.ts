@@ -3,7 +3,7 @@ import { divideAndRound, toHundredths } from '../money';
 import type { CompanyWeek } from './companyWeek';
 import { DAILY_RULES, getExcessMs } from './dailyOvertime';
 import type { ClassifiedSegment, LaborCost, WorkSegment } from './pricingTypes';
-import { listWorkSegments, type WorkRecord } from './workSegments';
+import { getPaidInterval, listWorkSegments, type WorkRecord } from './workSegments';
 
 /** Double time is never paid below the company's overtime multiplier. */
 export function getDoubleTimeMultiplier(otMultiplier: number): number {
@@ -12,7 +12,10 @@ export function getDoubleTimeMultiplier(otMultiplier: number): number {
 
 /** Multiplies exactly and rounds once. */
 export function priceDuration(durationMs: number, hourlyRateCents: number, multiplier = 1): number {
-  return divideAndRound(BigInt(durationMs) * BigInt(hourlyRateCents) * toHundredths(multiplier), BigInt(HOUR_MS) * 100n);
+  return divideAndRound(
+    BigInt(durationMs) * BigInt(hourlyRateCents) * toHundredths(multiplier),
+    BigInt(HOUR_MS) * 100n,
+  );
 }
 
 /** Time that earns a daily premium does not count toward the weekly threshold, so no hour earns a premium twice. */
@@ -23,15 +26,27 @@ function classifySegments(segments: WorkSegment[], week: CompanyWeek): Classifie
   let weekRegularMs = 0;
 
   for (const segment of segments) {
-    if (segment.date >= week.from) {
-      const { overtimeMs, doubleTimeMs } = applyDailyRule(segment, earlierSegments, week);
-      const straightMs = segment.durationMs - overtimeMs - doubleTimeMs;
+    const { timeEntryId, date, startMs, durationMs, hourlyRateCents } = segment;
+    if (date >= week.from) {
+      const { overtimeMs: dailyOvertimeMs, doubleTimeMs } = applyDailyRule(segment, earlierSegments, week);
+      const straightMs = durationMs - dailyOvertimeMs - doubleTimeMs;
       const weeklyOvertimeMs = getExcessMs(weekRegularMs, straightMs, week.overtime.otThresholdHours);
       const regularMs = straightMs - weeklyOvertimeMs;
-      classifiedSegments.push({ ...segment, regularMs, overtimeMs: overtimeMs + weeklyOvertimeMs, doubleTimeMs });
+      const overtimeMs = dailyOvertimeMs + weeklyOvertimeMs;
+      classifiedSegments.push({
+        timeEntryId,
+        date,
+        startMs,
+        durationMs,
+        hourlyRateCents,
+        regularMs,
+        overtimeMs,
+        doubleTimeMs,
+      });
       weekRegularMs += regularMs;
     }
-    if (segment.durationMs > 0) earlierSegments.push(segment);
+    // A zero-length entry neither makes a day a worked day nor joins consecutive hours.
+    if (durationMs > 0) earlierSegments.push(segment);
   }
   return classifiedSegments;
 }
@@ -51,16 +66,31 @@ function priceSegments(segments: ClassifiedSegment[], otMultiplier: number): Lab
     const previousMs = bucketTotalsMs.get(bucketKey) ?? 0;
     const totalMs = previousMs + segment[kind];
     bucketTotalsMs.set(bucketKey, totalMs);
-    return priceDuration(totalMs, rateCents, multipliers[kind]) - priceDuration(previousMs, rateCents, multipliers[kind]);
+    return (
+      priceDuration(totalMs, rateCents, multipliers[kind]) - priceDuration(previousMs, rateCents, multipliers[kind])
+    );
   }
 
   return segments.map((segment) => {
-    const { startMs, durationMs, ...fields } = segment;
+    // Fields are copied by name because object rest and spread would dominate the running time.
+    const { timeEntryId, date, hourlyRateCents, regularMs, overtimeMs, doubleTimeMs } = segment;
     const regularCents = addToBucket(segment, 'regularMs');
     const overtimeCents = addToBucket(segment, 'overtimeMs');
     const doubleTimeCents = addToBucket(segment, 'doubleTimeMs');
-    const costCents = segment.hourlyRateCents === null ? null : regularCents + overtimeCents + doubleTimeCents;
-    return { ...fields, regularCents, overtimeCents, doubleTimeCents, supplementCents: 0, costCents };
+    const costCents = hourlyRateCents === null ? null : regularCents + overtimeCents + doubleTimeCents;
+    return {
+      timeEntryId,
+      date,
+      hourlyRateCents,
+      regularMs,
+      overtimeMs,
+      doubleTimeMs,
+      regularCents,
+      overtimeCents,
+      doubleTimeCents,
+      supplementCents: 0,
+      costCents,
+    };
   });
 }
 
@@ -93,11 +123,17 @@ function calculateSupplement(segments: ClassifiedSegment[], otMultiplier: number
  * `record.entries` must include all that overlap the week or `week.previousDay`; others are ignored.
  */
 export function priceWeek(record: WorkRecord, week: CompanyWeek): LaborCost[] {
-  const segments = classifySegments(listWorkSegments(record, [week.previousDay, ...week.days]), week);
+  const entries = record.entries.filter(
+    (entry) => getPaidInterval(entry, record.nowMs).endMs > week.previousDay.startMs,
+  );
+  const days = [week.secondPreviousDay, week.previousDay, ...week.days];
+  const segments = classifySegments(listWorkSegments({ ...record, entries }, days), week);
   const costs = priceSegments(segments, week.overtime.otMultiplier);
 
   const supplementCents = calculateSupplement(segments, week.overtime.otMultiplier);
-  const lastOvertimeCost = costs.filter((cost) => cost.costCents !== null && cost.overtimeMs + cost.doubleTimeMs > 0).pop();
+  const lastOvertimeCost = costs
+    .filter((cost) => cost.costCents !== null && cost.overtimeMs + cost.doubleTimeMs > 0)
+    .pop();
   return costs.map((cost) =>
     cost === lastOvertimeCost && cost.costCents !== null
       ? { ...cost, supplementCents, costCents: cost.costCents + supplementCents }

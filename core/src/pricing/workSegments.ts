@@ -7,10 +7,14 @@ export interface PaidInterval {
   endMs: number;
 }
 
-/** A closed entry is paid by the clock minute. An open entry counts exactly, up to `nowMs`. */
+/**
+ * A closed entry is paid by the clock minute. An open entry counts exactly, up to `nowMs`.
+ * `endMs` never precedes `startMs`, even if the device's clock was set back during the shift.
+ */
 export function getPaidInterval(entry: Omit<PricingEntry, 'id'>, nowMs: number): PaidInterval {
   if (entry.clockOut !== null) {
-    return { startMs: truncateToMinute(entry.clockIn), endMs: truncateToMinute(entry.clockOut) };
+    const startMs = truncateToMinute(entry.clockIn);
+    return { startMs, endMs: Math.max(startMs, truncateToMinute(entry.clockOut)) };
   }
   const startMs = toEpochMs(entry.clockIn);
   return { startMs, endMs: Math.max(startMs, nowMs) };
@@ -48,9 +52,16 @@ function splitEntry(entry: PricingEntry, days: CalendarDay[], { rates, timeZone,
   }));
 }
 
+/** The entry id breaks ties, so that the order of the input never changes a price. */
+function compareSegments(first: WorkSegment, second: WorkSegment): number {
+  return (
+    first.startMs - second.startMs ||
+    first.durationMs - second.durationMs ||
+    (first.timeEntryId < second.timeEntryId ? -1 : 1)
+  );
+}
+
 /** Splits the entries at local midnight and returns the parts within `days`, in chronological order. */
 export function listWorkSegments(record: WorkRecord, days: CalendarDay[]): WorkSegment[] {
-  return record.entries
-    .flatMap((entry) => splitEntry(entry, days, record))
-    .sort((first, second) => first.startMs - second.startMs || first.durationMs - second.durationMs);
+  return record.entries.flatMap((entry) => splitEntry(entry, days, record)).sort(compareSegments);
 }
