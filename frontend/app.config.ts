@@ -10,6 +10,7 @@ const PERMISSION_TEXTS = {
     NSPhotoLibraryUsageDescription: 'Finish Tally uses the photos you choose as receipts or as your company logo.',
     NSLocationWhenInUseUsageDescription:
       'Finish Tally saves your location only when you clock in or out, so your company can see where the shift was worked.',
+    NSMotionUsageDescription: 'Finish Tally does not read or store your motion activity.',
   },
   es: {
     NSCameraUsageDescription:
@@ -17,6 +18,7 @@ const PERMISSION_TEXTS = {
     NSPhotoLibraryUsageDescription: 'Finish Tally usa las fotos que eliges como recibos o como logo de tu empresa.',
     NSLocationWhenInUseUsageDescription:
       'Finish Tally guarda tu ubicación solo cuando marcas entrada o salida, para que tu empresa vea dónde se trabajó el turno.',
+    NSMotionUsageDescription: 'Finish Tally no lee ni guarda tu actividad física.',
   },
 };
 
@@ -47,7 +49,8 @@ function createPlugins(googleMapsApiKey: string | undefined): ExpoConfig['plugin
         locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested, but expo-location links CoreMotion and the App Store then requires this text.
+        motionUsagePermission: PERMISSION_TEXTS.en.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
@@ -94,8 +97,12 @@ export default function createAppConfig(): ExpoConfig {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: '#FFFFFF',
       },
-      // Libraries declare these, but the system photo picker and the app's own directories need neither.
-      blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.WRITE_EXTERNAL_STORAGE'],
+      // Expo declares these by default; the app draws no overlay, and the system photo picker needs no permission.
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
     },
     plugins: createPlugins(googleMapsApiKey),
     extra: {
