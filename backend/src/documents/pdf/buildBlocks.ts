@@ -2,9 +2,10 @@ import type { Content } from 'pdfmake';
 import { buildEqualColumns } from './buildEqualColumns';
 import { buildTable } from './buildTable';
 import { buildFigures, buildTotals } from './figureBlocks';
-import { BLOCK_GAP, HEADING_STYLE } from './pdfTheme';
+import { BLOCK_GAP, BODY_FONT_SIZE, HEADING_STYLE } from './pdfTheme';
 import type { ContentBlock, PdfBlock, TableBlock } from './pdfTypes';
 import { buildDetails, buildParagraph, buildParties, buildSignature } from './textBlocks';
+import { isTallText } from './textMetrics';
 
 function hasContent(block: PdfBlock): boolean {
   if (block.type === 'paragraph') return Boolean(block.text?.trim());
@@ -30,11 +31,16 @@ function buildBlockBody(block: Exclude<ContentBlock, TableBlock>, width: number)
   }
 }
 
+function isBreakable(block: ContentBlock, width: number): boolean {
+  if (block.type === 'paragraph') return isTallText(block.text ?? '', width / BODY_FONT_SIZE);
+  return block.type === 'columns';
+}
+
 function buildBlock(block: ContentBlock, width: number): Content {
   if (block.type === 'table') return buildTable(block, width);
   const heading = block.heading ? [{ text: block.heading, marginBottom: 3, ...HEADING_STYLE }] : [];
   // pdfmake still splits an unbreakable block that is taller than a page.
-  return { stack: [...heading, buildBlockBody(block, width)], unbreakable: block.type !== 'columns' };
+  return { stack: [...heading, buildBlockBody(block, width)], unbreakable: !isBreakable(block, width) };
 }
 
 export function buildBlocks(blocks: PdfBlock[], width: number): Content[] {

@@ -3,6 +3,7 @@ import type { Content, Style, TableCell } from 'pdfmake';
 import { fitTable } from './fitTable';
 import { EMPHASIS_STYLE, HEADING_STYLE } from './pdfTheme';
 import type { TableBlock } from './pdfTypes';
+import { isTallText } from './textMetrics';
 
 export function buildTable(table: TableBlock, width: number): Content {
   const { heading, columns, rows, totals } = table;
@@ -24,6 +25,9 @@ export function buildTable(table: TableBlock, width: number): Content {
   }
   const body = [...headerRows, ...rows.map((row) => buildRow(row))];
   if (totals) body.push(buildRow(totals, { bold: true, fillColor: LIGHT_COLORS.background }));
+  const hasTallRow = rows.some((row) =>
+    widths.some((cellWidth, index) => isTallText(row[index] ?? '', cellWidth / fontSize)),
+  );
 
   return {
     fontSize,
@@ -31,8 +35,8 @@ export function buildTable(table: TableBlock, width: number): Content {
       widths,
       body,
       headerRows: headerRows.length,
-      keepWithHeaderRows: Math.min(rows.length, 1),
-      dontBreakRows: true,
+      keepWithHeaderRows: hasTallRow ? 0 : Math.min(rows.length, 1),
+      dontBreakRows: !hasTallRow,
     },
     layout: {
       hLineWidth: (lineIndex) => (lineIndex > headerRows.length ? 0.5 : 0),

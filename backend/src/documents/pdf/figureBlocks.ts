@@ -1,12 +1,12 @@
 import { LIGHT_COLORS } from '@finish-tally/core/brand';
 import type { Content, TableCell } from 'pdfmake';
-import { estimateWidthEm } from './fitTable';
 import { CAPTION_STYLE, EMPHASIS_STYLE, HEADING_STYLE } from './pdfTheme';
 import type { Figure, FiguresBlock, TotalsBlock } from './pdfTypes';
+import { estimateWidthEm } from './textMetrics';
 
 const FIGURE_FONT_SIZE = 16;
 const FIGURE_PADDING = 10;
-const MAX_TOTALS_WIDTH = 345;
+const MAX_TOTALS_WIDTH = 280;
 const TOTALS_PADDING = 6;
 
 function estimateValueWidthEm(items: Figure[]): number {

@@ -1,12 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import { BODY_FONT_SIZE } from './pdfTheme';
 import type { TableBlock, TableColumn } from './pdfTypes';
+import { estimateWidthEm } from './textMetrics';
 
 const CELL_PADDING_EM = 0.6;
 /** Text up to this width is never wrapped. */
 const MIN_TEXT_WIDTH_EM = 12;
 /** Caps the claim of one long description on the width that the text columns share. */
-const MAX_TEXT_WIDTH_EM = 36;
+const MAX_TEXT_WIDTH_EM = 26;
 const DENSE_COLUMN_COUNT = 7;
 const DENSE_FONT_SIZE = 8.5;
 
@@ -15,14 +16,6 @@ export interface TableDimensions {
   fontSize: number;
   padding: number;
   widths: number[];
-}
-
-/** Nunito's digits are 0.6 em wide, slightly more than its average letter. */
-export function estimateWidthEm(text: string): number {
-  const narrowCount = text.match(/[ ,.:il]/g)?.length ?? 0;
-  const wideCount = text.match(/[%—mwMW]/g)?.length ?? 0;
-  const capitalCount = text.match(/\p{Lu}/gu)?.length ?? 0;
-  return text.length * 0.61 - narrowCount * 0.3 + wideCount * 0.4 + capitalCount * 0.18;
 }
 
 function findMaxWidthEm(texts: string[]): number {

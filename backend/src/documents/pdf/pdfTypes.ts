@@ -19,7 +19,7 @@ export interface Figure extends LabeledValue {
 }
 
 interface HeadedBlock {
-  /** Printed above the block and never left alone at the bottom of a page. A table repeats it on each page. */
+  /** Printed above the block. A table repeats it on each page. */
   heading?: string;
 }
 
@@ -62,7 +62,7 @@ export interface TableBlock extends HeadedBlock {
   totals?: string[];
 }
 
-/** Amounts at the right edge, such as subtotal, retainage and total. It fills the width inside `columns`. */
+/** Amounts at the right edge, such as subtotal, retainage and total. With a heading, it fills the width. */
 export interface TotalsBlock extends HeadedBlock {
   type: 'totals';
   items: Figure[];

@@ -5,6 +5,7 @@ import pdfmake from 'pdfmake';
 import { buildBlocks } from './buildBlocks';
 import { buildFooter } from './buildFooter';
 import { buildHeader } from './buildHeader';
+import { normalizeText } from './normalizeText';
 import { BODY_FONT_SIZE, FOOTER_HEIGHT, PAGE_MARGIN, PAGE_WIDTHS } from './pdfTheme';
 import type { PdfDocument } from './pdfTypes';
 
@@ -21,15 +22,6 @@ const FONT_PATHS = {
 pdfmake.setFonts({ Nunito: FONT_PATHS });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((path) => Object.values(FONT_PATHS).includes(path));
-
-/** Composes accents, and replaces the whitespace and invisible characters that would be drawn as missing glyphs. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/\r\n|[\r\v\f\u2028\u2029]/g, '\n')
-    .replace(/[^\P{Cc}\t\n]|\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[^\S\n\u00A0]/g, ' ');
-}
 
 export function renderPdf(input: PdfDocument): Promise<Buffer> {
   const document = cloneDeepWith(input, (value) => (typeof value === 'string' ? normalizeText(value) : undefined));
