@@ -1,0 +1,13 @@
+import { Router } from 'express';
+import type { Dependencies } from '../dependencies';
+
+export function createHealthRouter({ database }: Dependencies): Router {
+  const router = Router();
+
+  router.get('/health', async (_request, response) => {
+    await database.raw('select 1');
+    response.json({ status: 'ok' });
+  });
+
+  return router;
+}

@@ -1,0 +1,40 @@
+import { runMigrations } from 'graphile-worker';
+import type { Knex } from 'knex';
+import type { Dependencies } from '../dependencies';
+import { createJobLogger } from '../jobs/createJobLogger';
+import * as accounts from '../migrations/001_accounts';
+import * as projects from '../migrations/002_projects';
+import * as time from '../migrations/003_time';
+import * as messages from '../migrations/004_messages';
+import * as schedule from '../migrations/005_schedule';
+import * as receipts from '../migrations/006_receipts';
+import * as proposals from '../migrations/007_proposals';
+
+type NamedMigration = [name: string, migration: Pick<Knex.Migration, 'up'>];
+
+// A released migration never changes; a schema change appends a new one.
+const MIGRATIONS: NamedMigration[] = [
+  ['001_accounts', accounts],
+  ['002_projects', projects],
+  ['003_time', time],
+  ['004_messages', messages],
+  ['005_schedule', schedule],
+  ['006_receipts', receipts],
+  ['007_proposals', proposals],
+];
+
+const migrationSource: Knex.MigrationSource<NamedMigration> = {
+  getMigrations: () => Promise.resolve(MIGRATIONS),
+  getMigrationName: ([name]) => name,
+  getMigration: ([name, { up }]) =>
+    Promise.resolve({ up, down: () => Promise.reject(new Error(`Migration ${name} is forward-only`)) }),
+};
+
+/** Applies pending migrations. The advisory lock makes server processes that start together take turns. */
+export async function migrateDatabase({ database, settings, logger }: Dependencies): Promise<void> {
+  await database.transaction(async (trx) => {
+    await trx.raw("select pg_advisory_xact_lock(hashtext('migrations'))");
+    await runMigrations({ connectionString: settings.databaseUrl, logger: createJobLogger(logger) });
+    await trx.migrate.latest({ migrationSource });
+  });
+}

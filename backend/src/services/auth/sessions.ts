@@ -1,0 +1,83 @@
+import { DAY_MS, toEpochMs, toIsoString } from '@finish-tally/core/calendar';
+import { MAX_UPLOAD_AGE_MS } from '@finish-tally/core/clockLimits';
+import { companySchema } from '@finish-tally/core/schemas/company';
+import { pick } from 'es-toolkit';
+import type { Knex } from 'knex';
+import { NotFoundError } from '../../errors';
+import { getPlanStatus } from '../../models/company';
+import type { Actor } from './Actor';
+import { generateToken, hashToken } from './tokens';
+
+/** A session ends after this long without the app being opened. */
+export const SESSION_LIFETIME_MS = 180 * DAY_MS;
+
+const COMPANY_FIELDS = companySchema.keyof().options;
+const ACTOR_COLUMNS = [
+  ...COMPANY_FIELDS.map((field) => `companies.${field}`),
+  'users.id as userId',
+  'users.name as userName',
+  'users.role',
+  'users.email',
+  'users.language',
+  'users.deactivatedAt',
+];
+
+type ActorRow = Actor['company'] & Pick<Actor, 'userId' | 'role' | 'email' | 'language' | 'deactivatedAt'> & { userName: string };
+
+function selectActors(database: Knex): Knex.QueryBuilder {
+  return database('users').join('companies', 'companies.id', 'users.companyId').select(ACTOR_COLUMNS);
+}
+
+function toActor(row: ActorRow, now: Date): Actor {
+  const { userId, userName, role, email, language, deactivatedAt } = row;
+  const company = { ...pick(row, COMPANY_FIELDS), planStatus: getPlanStatus(row, now) };
+  return { userId, companyId: company.id, role, name: userName, email, language, deactivatedAt, company, now };
+}
+
+/** Builds the actor for work that has no session, such as a sign-in or a job. */
+export async function getActorByUserId(database: Knex, userId: string, now: Date): Promise<Actor> {
+  const row = await selectActors(database).where('users.id', userId).first<ActorRow | undefined>();
+  if (!row) throw new NotFoundError('User', userId);
+  return toActor(row, now);
+}
+
+export async function findActorByToken(database: Knex, token: string, now: Date): Promise<Actor | null> {
+  const row = await selectActors(database)
+    .join('sessions', 'sessions.userId', 'users.id')
+    .where('sessions.tokenHash', hashToken(token))
+    .where('sessions.expiresAt', '>', now)
+    .first<ActorRow | undefined>();
+  if (!row) return null;
+
+  const isPastUploadPeriod = row.deactivatedAt !== null && now.getTime() > toEpochMs(row.deactivatedAt) + MAX_UPLOAD_AGE_MS;
+  return isPastUploadPeriod ? null : toActor(row, now);
+}
+
+function getExpiry(now: Date): string {
+  return toIsoString(now.getTime() + SESSION_LIFETIME_MS);
+}
+
+export interface Session {
+  actor: Actor;
+  token: string;
+}
+
+export async function createSession(database: Knex, userId: string, now: Date): Promise<Session> {
+  const actor = await getActorByUserId(database, userId, now);
+  const token = generateToken();
+  await database('sessions').insert({ tokenHash: hashToken(token), companyId: actor.companyId, userId, expiresAt: getExpiry(now) });
+  return { actor, token };
+}
+
+/** Writes at most once a day for each session. */
+export async function extendSession(database: Knex, { actor, token }: Session): Promise<void> {
+  const expiresAt = getExpiry(actor.now);
+  await database('sessions')
+    .where({ tokenHash: hashToken(token) })
+    .where('expiresAt', '<', toIsoString(toEpochMs(expiresAt) - DAY_MS))
+    .update({ expiresAt });
+}
+
+export async function deleteSession(database: Knex, token: string): Promise<void> {
+  await database('sessions').where({ tokenHash: hashToken(token) }).delete();
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, getLocalDate, getStartOfDayMs, toIsoString } from '@finish-tally/core/calendar';
+import type { SignUpInput } from '@finish-tally/core/schemas/auth';
+import { hash as hashPassword } from '@node-rs/argon2';
+import type { Knex } from 'knex';
+import { createSession, type Session } from './sessions';
+
+export const TRIAL_DAY_COUNT = 30;
+const BUILT_IN_PROJECT_NAME = 'Shop & travel';
+
+/** The trial covers the day of sign-up and TRIAL_DAY_COUNT whole days after it. */
+function getTrialEnd(now: Date, timeZone: string): string {
+  return toIsoString(getStartOfDayMs(addDays(getLocalDate(now, timeZone), TRIAL_DAY_COUNT + 1), timeZone));
+}
+
+/** Creates a company with its owner and built-in project, and signs the owner in. */
+export async function signUp(database: Knex, input: SignUpInput, now: Date): Promise<Session> {
+  const { companyName, timeZone, weekStart, overtimeRule, name, email, language } = input;
+  const passwordHash = await hashPassword(input.password);
+  const companyId = randomUUID();
+  const userId = randomUUID();
+  const createdAt = now.toISOString();
+  const trialEndsAt = getTrialEnd(now, timeZone);
+
+  return database.transaction(async (trx) => {
+    await trx('companies').insert({ id: companyId, name: companyName, timeZone, weekStart, overtimeRule, trialEndsAt, createdAt });
+    await trx('users').insert({ id: userId, companyId, role: 'owner', name, email, language, passwordHash, createdAt });
+    await trx('projects').insert({ id: randomUUID(), companyId, name: BUILT_IN_PROJECT_NAME, isBuiltIn: true, createdAt });
+    return createSession(trx, userId, now);
+  });
+}

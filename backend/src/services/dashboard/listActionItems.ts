@@ -1,0 +1,13 @@
+import type { ActionItem } from '@finish-tally/core/schemas/dashboard';
+import type { Knex } from 'knex';
+import type { Actor } from '../auth/Actor';
+import { listFailedMailItems } from '../mail/mailDeliveries';
+import { listCorrectionItems, listEarlierHoursItems, listMissingRateItems, listShiftItems } from './timeActionItems';
+
+/** In the order that the dashboard shows them. */
+const ACTION_ITEM_SOURCES = [listShiftItems, listCorrectionItems, listMissingRateItems, listEarlierHoursItems, listFailedMailItems];
+
+export async function listActionItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
+  const itemsBySource = await Promise.all(ACTION_ITEM_SOURCES.map((listItems) => listItems(database, actor)));
+  return itemsBySource.flat();
+}

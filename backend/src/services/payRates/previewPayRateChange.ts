@@ -1,0 +1,34 @@
+import { sumLaborCosts } from '@finish-tally/core/pricing/laborTotals';
+import type { PayRateChange, PayRateImpact } from '@finish-tally/core/schemas/payRate';
+import { compact } from 'es-toolkit';
+import type { Knex } from 'knex';
+import { NotFoundError } from '../../errors';
+import { getToday, type Actor } from '../auth/Actor';
+import { loadClosedEntriesByWeek, priceWeeks } from '../laborCosts/weekEntries';
+import { listPayRates } from './payRates';
+
+/** Prices the worker's logged time with and without the change. Writes nothing. */
+export async function previewPayRateChange(
+  database: Knex,
+  actor: Actor,
+  userId: string,
+  { removedRateId, addedRate }: PayRateChange,
+): Promise<PayRateImpact> {
+  const currentRates = await listPayRates(database, actor, userId);
+  const removedRate = currentRates.find((rate) => rate.id === removedRateId);
+  if (removedRateId && !removedRate) throw new NotFoundError('PayRate', removedRateId);
+  const keptRates = currentRates.filter((rate) => rate !== removedRate && rate.effectiveFrom !== addedRate?.effectiveFrom);
+
+  const today = getToday(actor);
+  const [from = today] = compact([removedRate?.effectiveFrom, addedRate?.effectiveFrom]).sort();
+  const weeks = await loadClosedEntriesByWeek(database, userId, { from, to: today }, actor.company);
+  const currentCosts = priceWeeks(weeks, currentRates, actor.company.timeZone);
+  const changedCosts = priceWeeks(weeks, compact([...keptRates, addedRate]), actor.company.timeZone);
+
+  const repriced = sumLaborCosts(changedCosts.filter((cost, index) => cost.costCents !== currentCosts[index]?.costCents));
+  return {
+    repricedMs: repriced.durationMs,
+    unpricedMs: repriced.unpricedMs,
+    differenceCents: sumLaborCosts(changedCosts).costCents - sumLaborCosts(currentCosts).costCents,
+  };
+}

@@ -1,0 +1,80 @@
+import { calculateMargin } from '@finish-tally/core/jobCost';
+import { sumLaborCosts } from '@finish-tally/core/pricing/laborTotals';
+import type { Project, ProjectListQuery, ProjectPage } from '@finish-tally/core/schemas/project';
+import type { Knex } from 'knex';
+import { fetchPage } from '../../database/fetchPage';
+import { NotFoundError } from '../../errors';
+import type { LaborCostRow } from '../../models/laborCost';
+import type { ProjectRow } from '../../models/project';
+import type { Actor } from '../auth/Actor';
+import { priceOpenEntries } from '../laborCosts/priceOpenEntries';
+
+interface ProjectCostRow extends ProjectRow, Pick<Project, 'clientName' | 'changeOrdersCents' | 'materialsCostCents' | 'laborMs' | 'unpricedMs'> {
+  storedLaborCents: number;
+  laborBurdenPct: number;
+}
+
+const COST_JOINS = `
+  cross join lateral (
+    select coalesce(sum(cost_cents), 0) as stored_labor_cents,
+           coalesce(sum(regular_ms + overtime_ms + double_time_ms), 0) as labor_ms,
+           coalesce(sum(regular_ms + overtime_ms + double_time_ms) filter (where cost_cents is null), 0) as unpriced_ms
+    from labor_costs where project_id = projects.id
+  ) labor
+  cross join lateral (
+    select coalesce(sum(amount_cents), 0) as materials_cost_cents
+    from receipts where project_id = projects.id and deleted_at is null
+  ) materials
+  cross join lateral (
+    select coalesce(sum(amount_cents), 0) as change_orders_cents
+    from change_orders where project_id = projects.id and status = 'approved'
+  ) changes`;
+
+function queryProjects(database: Knex, companyId: string, search?: string): Knex.QueryBuilder {
+  const query = database('projects').leftJoin('clients', 'clients.id', 'projects.clientId').where('projects.companyId', companyId);
+  for (const word of search?.match(/\S+/g) ?? []) {
+    query.whereRaw("strpos(lower(unaccent(concat_ws(' ', projects.name, projects.address, clients.name))), lower(unaccent(?))) > 0", [word]);
+  }
+  return query;
+}
+
+function selectCosts(query: Knex.QueryBuilder): Knex.QueryBuilder {
+  return query
+    .join('companies', 'companies.id', 'projects.companyId')
+    .joinRaw(COST_JOINS)
+    .select('projects.*', 'clients.name as clientName', 'companies.laborBurdenPct', 'labor.*', 'materials.*', 'changes.*');
+}
+
+function toProject(row: ProjectCostRow, openCosts: LaborCostRow[]): Project {
+  const { companyId, closedAt, storedLaborCents, laborBurdenPct, ...fields } = row;
+  const openLabor = sumLaborCosts(openCosts.filter((cost) => cost.projectId === row.id));
+  const contractValueCents = row.contractBaseCents + row.changeOrdersCents;
+  const laborCostCents = row.openingLaborCents + storedLaborCents + openLabor.costCents;
+  return {
+    ...fields,
+    contractValueCents,
+    laborCostCents,
+    laborMs: row.laborMs + openLabor.durationMs,
+    unpricedMs: row.unpricedMs + openLabor.unpricedMs,
+    ...calculateMargin({ contractValueCents, laborCostCents, materialsCostCents: row.materialsCostCents, laborBurdenPct }),
+  };
+}
+
+export async function getProject(database: Knex, actor: Actor, id: string): Promise<Project> {
+  const row = await selectCosts(queryProjects(database, actor.companyId)).where('projects.id', id).first<ProjectCostRow | undefined>();
+  if (!row) throw new NotFoundError('Project', id);
+  return toProject(row, await priceOpenEntries(database, actor, { projectId: id }));
+}
+
+/** Newest first. The counts cover every project that matches the search, whatever its status or page. */
+export async function listProjects(database: Knex, actor: Actor, filter: ProjectListQuery): Promise<ProjectPage> {
+  const query = selectCosts(queryProjects(database, actor.companyId, filter.search));
+  if (filter.status) query.where('projects.status', filter.status);
+  const page = await fetchPage<ProjectCostRow>(query, filter, { table: 'projects', sortKey: 'createdAt' });
+  const openCosts = await priceOpenEntries(database, actor);
+
+  const { totalCount, closedCount } = await queryProjects(database, actor.companyId, filter.search)
+    .count({ totalCount: '*', closedCount: 'closedAt' })
+    .first<{ totalCount: number; closedCount: number }>();
+  return { ...page, items: page.items.map((row) => toProject(row, openCosts)), activeCount: totalCount - closedCount, closedCount };
+}

@@ -1,0 +1,37 @@
+import { toEpochMs } from '@finish-tally/core/calendar';
+import { MAX_UPLOAD_AGE_MS } from '@finish-tally/core/clockLimits';
+import type { TimeEntryUpload } from '@finish-tally/core/schemas/timeEntry';
+import { exceedsShiftLimit } from '@finish-tally/core/timeEntryFlags';
+import type { Knex } from 'knex';
+import { ConflictError, ForbiddenError, ValidationError } from '../../errors';
+import type { Actor } from '../auth/Actor';
+import { getProjectRow } from '../projects/projectRows';
+import { isInFuture, type ClosedInterval } from './timeEntryRules';
+
+export function assertDeviceClockPlausible({ clockIn, clockOut }: TimeEntryUpload, now: Date): void {
+  const futureTap = [clockIn, clockOut].find((tap) => tap && isInFuture(tap, now));
+  if (futureTap) {
+    const serverTime = now.toISOString();
+    throw new ValidationError('device_clock_ahead', `Tap time ${futureTap} is more than 5 minutes after ${serverTime}`, { serverTime });
+  }
+}
+
+/** The rules for an id that the server has not seen. A known entry can always be completed. */
+export async function assertNewUploadAllowed(database: Knex, actor: Actor, { clockIn, projectId }: TimeEntryUpload): Promise<void> {
+  if (toEpochMs(clockIn) < actor.now.getTime() - MAX_UPLOAD_AGE_MS) {
+    throw new ValidationError('entry_too_old', `clockIn (${clockIn}) is more than 7 days old`);
+  }
+  if (actor.deactivatedAt && clockIn >= actor.deactivatedAt) {
+    throw new ForbiddenError('account_deactivated', `clockIn (${clockIn}) is after the deactivation (${actor.deactivatedAt})`);
+  }
+  const { closedAt } = await getProjectRow(database, actor.companyId, projectId);
+  if (closedAt && clockIn >= closedAt) {
+    throw new ConflictError('project_closed', `clockIn (${clockIn}) is after project ${projectId} was closed (${closedAt})`);
+  }
+}
+
+/** True when the office must confirm the entry before it is paid or billed. */
+export function isReviewNeeded(actor: Actor, upload: TimeEntryUpload, { clockIn, clockOut }: ClosedInterval): boolean {
+  const endsAfterDeactivation = actor.deactivatedAt !== null && clockOut > actor.deactivatedAt;
+  return upload.needsReview === true || endsAfterDeactivation || exceedsShiftLimit(clockIn, clockOut);
+}

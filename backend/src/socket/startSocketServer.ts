@@ -1,0 +1,81 @@
+import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { SOCKET_PATH, SOCKET_PROTOCOL } from '@finish-tally/core/schemas/pushMessage';
+import { WebSocketServer, type WebSocket } from 'ws';
+import type { Dependencies } from '../dependencies';
+import { isSameOrigin, readSessionCookie } from '../middleware/sessionCookie';
+import { findActorByToken } from '../services/auth/sessions';
+import { listenForCompanyEvents } from './companyEvents';
+import { ConnectionRegistry } from './ConnectionRegistry';
+
+const HEARTBEAT_INTERVAL_MS = 30_000;
+
+/** A browser cannot set headers on a WebSocket, so the token travels as the second subprotocol. */
+function readToken(request: IncomingMessage, publicUrl: string): string | undefined {
+  const protocolToken = request.headers['sec-websocket-protocol']?.split(',')[1]?.trim();
+  return protocolToken ?? (isSameOrigin(request, publicUrl) ? readSessionCookie(request) : undefined);
+}
+
+/** Terminates each socket that has not answered the previous ping. */
+function startHeartbeat(socketServer: WebSocketServer): NodeJS.Timeout {
+  const pingedSockets = new WeakSet<WebSocket>();
+  return setInterval(() => {
+    for (const socket of socketServer.clients) {
+      if (pingedSockets.has(socket)) {
+        socket.terminate();
+        continue;
+      }
+      pingedSockets.add(socket);
+      socket.once('pong', () => pingedSockets.delete(socket)).ping();
+    }
+  }, HEARTBEAT_INTERVAL_MS);
+}
+
+export async function startSocketServer(
+  { database, settings, logger, getNow }: Dependencies,
+  httpServer: Server,
+): Promise<{ stop: () => Promise<void> }> {
+  const registry = new ConnectionRegistry();
+  // Clients send no messages.
+  const socketServer = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: 128, handleProtocols: () => SOCKET_PROTOCOL });
+  const terminateSockets = (): void => socketServer.clients.forEach((socket) => socket.terminate());
+
+  async function upgradeConnection(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    const token = readToken(request, settings.publicUrl);
+    const actor = token ? await findActorByToken(database, token, getNow()) : null;
+    if (!actor || actor.deactivatedAt) {
+      stream.end('HTTP/1.1 401 Unauthorized\r\nConnection: close\r\n\r\n', () => stream.destroy());
+      return;
+    }
+    socketServer.handleUpgrade(request, stream, head, (socket) => {
+      socket.on('error', (error) => logger.debug({ err: error }, 'WebSocket failed'));
+      registry.addConnection(actor, socket);
+    });
+  }
+
+  httpServer.on('upgrade', (request, stream, head) => {
+    stream.on('error', (error) => logger.debug({ err: error }, 'WebSocket stream failed'));
+    upgradeConnection(request, stream, head).catch((error: unknown) => {
+      logger.error({ err: error }, 'WebSocket upgrade failed');
+      stream.destroy();
+    });
+  });
+
+  const stopListening = await listenForCompanyEvents({
+    databaseUrl: settings.databaseUrl,
+    logger,
+    onEvent: (event) => registry.deliverEvent(event),
+    // Clients refetch when they reconnect, which covers the events that were missed.
+    onReconnect: terminateSockets,
+  });
+  const heartbeatTimer = startHeartbeat(socketServer);
+
+  return {
+    async stop() {
+      clearInterval(heartbeatTimer);
+      socketServer.close();
+      terminateSockets();
+      await stopListening();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import { once as callOnce } from 'es-toolkit';
+import { checkConnection } from './database/checkConnection';
+import { migrateDatabase } from './database/migrateDatabase';
+import { closeDependencies, type Dependencies } from './dependencies';
+import { startJobRunner } from './jobs/startJobRunner';
+import { startSocketServer } from './socket/startSocketServer';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+/** Longer than the idle timeout of common proxies, so that the proxy closes an idle connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+
+export interface RunningServer {
+  /** Finishes the requests and jobs in progress, then releases every resource. */
+  stop: () => Promise<void>;
+}
+
+/** Applies pending migrations, then serves HTTP and WebSocket requests and runs background jobs. */
+export async function startServer(dependencies: Dependencies, app: RequestListener): Promise<RunningServer> {
+  const { database, settings, logger } = dependencies;
+  await checkConnection(database, settings.databaseUrl);
+  await migrateDatabase(dependencies);
+
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const socketServer = await startSocketServer(dependencies, httpServer);
+  const jobRunner = await startJobRunner(dependencies);
+  await once(httpServer.listen(settings.port), 'listening');
+  logger.info({ port: settings.port }, 'Server is listening');
+
+  async function stopServer(): Promise<void> {
+    const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // A connection that finishes its request from here on is closed instead of being kept alive.
+    httpServer.keepAliveTimeout = 1;
+    await Promise.all([once(httpServer.close(), 'close'), socketServer.stop(), jobRunner.stop()]);
+    clearTimeout(timer);
+    await closeDependencies(dependencies);
+    logger.info('Server has stopped');
+  }
+  return { stop: callOnce(stopServer) };
+}
+
+export function stopOnSignal(server: RunningServer): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void server.stop().then(() => process.exit(0)));
+  }
+}
