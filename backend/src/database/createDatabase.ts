@@ -30,7 +30,7 @@ export function createDatabase(databaseUrl: string): Knex {
     connection: {
       connectionString: databaseUrl,
       connectionTimeoutMillis: 5000,
-      types: { getTypeParser: typeParsers.getTypeParser.bind(typeParsers) },
+      types: { getTypeParser: (oid: number) => typeParsers.getTypeParser(oid) },
     },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 10_000,

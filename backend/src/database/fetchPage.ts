@@ -15,11 +15,9 @@ export async function fetchPage<Row extends { id: string }>(
 ): Promise<Page<Row>> {
   const columns = [`${table}.${sortKey}`, `${table}.id`];
   if (cursor) query.whereRaw('(??, ??) < (?, ?)', [...columns, ...cursor.split('_')]);
+  query.orderBy(columns.map((column) => ({ column, order: 'desc' }))).limit(limit + 1);
 
-  const rows = await query
-    .orderBy(columns.map((column) => ({ column, order: 'desc' })))
-    .limit(limit + 1)
-    .select<Row[]>();
+  const rows = await query.then((result: Row[]) => result);
   const items = rows.slice(0, limit);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;
   return { items, nextCursor: lastItem ? `${String(lastItem[sortKey])}_${lastItem.id}` : null };

@@ -7,11 +7,11 @@ import type { Actor } from '../auth/Actor';
 const CLIENT_COLUMNS = ['id', 'name', 'email', 'phone', 'address'] as const;
 
 export function listClients(database: Knex, { companyId }: Actor): Promise<Client[]> {
-  return database('clients').where({ companyId }).orderByRaw('lower(name)').select(CLIENT_COLUMNS);
+  return database('clients').where({ companyId }).orderByRaw('lower(name)').select(...CLIENT_COLUMNS);
 }
 
 export async function getClient(database: Knex, companyId: string, id: string): Promise<Client> {
-  const client = await database('clients').where({ companyId, id }).first(CLIENT_COLUMNS);
+  const client = await database('clients').where({ companyId, id }).first(...CLIENT_COLUMNS);
   if (!client) throw new NotFoundError('Client', id);
   return client;
 }

@@ -34,7 +34,7 @@ export async function priceOpenEntries(
   filter: Partial<Pick<PricingEntryRow, 'id' | 'userId' | 'projectId'>> = {},
 ): Promise<LaborCostRow[]> {
   const { companyId, company, now } = actor;
-  const openEntries = await database('timeEntries').where({ ...filter, companyId, clockOut: null, deletedAt: null }).select(PRICING_COLUMNS);
+  const openEntries = await database('timeEntries').where({ ...filter, companyId, clockOut: null, deletedAt: null }).select(...PRICING_COLUMNS);
   if (openEntries.length === 0) return [];
 
   const userIds = openEntries.map((entry) => entry.userId);
@@ -46,7 +46,7 @@ export async function priceOpenEntries(
     .whereNotIn('id', openEntries.map((entry) => entry.id))
     .whereNull('deletedAt')
     .where(whereOverlapping(firstWeek.previousDay.startMs, now))
-    .select(PRICING_COLUMNS);
+    .select(...PRICING_COLUMNS);
 
   const ratesByUser = groupBy(rates, (rate) => rate.userId);
   const entriesByUser = groupBy(closedEntries, (entry) => entry.userId);

@@ -12,7 +12,7 @@ const PAY_RATE_COLUMNS = ['id', 'userId', 'hourlyRateCents', 'billRateCents', 'e
 /** Newest first. */
 export async function listPayRates(database: Knex, actor: Actor, userId: string): Promise<PayRate[]> {
   await getUserRow(database, actor.companyId, userId);
-  return database('payRates').where({ userId }).orderBy('effectiveFrom', 'desc').select(PAY_RATE_COLUMNS);
+  return database('payRates').where({ userId }).orderBy('effectiveFrom', 'desc').select(...PAY_RATE_COLUMNS);
 }
 
 export async function getPayRateHistory(database: Knex, actor: Actor, userId: string): Promise<PayRateHistory> {
@@ -22,7 +22,7 @@ export async function getPayRateHistory(database: Knex, actor: Actor, userId: st
 }
 
 async function getPayRate(database: Knex, { companyId }: Actor, id: string): Promise<PayRate> {
-  const rate = await database('payRates').where({ companyId, id }).first(PAY_RATE_COLUMNS);
+  const rate = await database('payRates').where({ companyId, id }).first(...PAY_RATE_COLUMNS);
   if (!rate) throw new NotFoundError('PayRate', id);
   return rate;
 }
