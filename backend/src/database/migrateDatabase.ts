@@ -35,6 +35,7 @@ export async function migrateDatabase({ database, settings, logger }: Dependenci
   await database.transaction(async (trx) => {
     await trx.raw("select pg_advisory_xact_lock(hashtext('migrations'))");
     await runMigrations({ connectionString: settings.databaseUrl, logger: createJobLogger(logger) });
-    await trx.migrate.latest({ migrationSource });
+    // trx.migrate would switch off the identifier mapping of the whole Knex instance.
+    await database.migrate.latest({ migrationSource });
   });
 }
