@@ -6,11 +6,17 @@ export type Language = (typeof LANGUAGES)[number];
 
 // US crews read amounts and clock times the same way in both languages.
 const moneyFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
+const rateFormat = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 4 });
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
 
 /** `$1,250.00`, `-$63.25` */
 export function formatMoney(cents: number): string {
   return `${cents < 0 ? '-' : ''}$${moneyFormat.format(Math.abs(cents) / 100)}`;
+}
+
+/** `$30.00`, or `$10.875`: a premium rate is never rounded before it is multiplied, so it prints as it is. */
+export function formatHourlyRate(hourlyRateCents: number, multiplier: number): string {
+  return `$${rateFormat.format((hourlyRateCents * multiplier) / 100)}`;
 }
 
 /** `$1,250`: rounded to the dollar, for summaries. */

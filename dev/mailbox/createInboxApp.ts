@@ -16,7 +16,9 @@ export function createInboxApp({ messages }: Mailbox): Express {
 
   app.get('/', (_request, response) => {
     const items = messages.map(renderMessage).reverse().join('') || 'No mail yet.';
-    response.send(`<!doctype html><title>Mailbox</title><body style="font: 16px/2 system-ui"><h1>Mailbox</h1><ul>${items}</ul>`);
+    response.send(
+      `<!doctype html><title>Mailbox</title><body style="font: 16px/2 system-ui"><h1>Mailbox</h1><ul>${items}</ul>`,
+    );
   });
 
   app.get('/:index', (request, response) => {

@@ -8,7 +8,10 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-async function administerDatabase(databaseUrl: string, action: (server: Knex, name: string) => Promise<unknown>): Promise<void> {
+async function administerDatabase(
+  databaseUrl: string,
+  action: (server: Knex, name: string) => Promise<unknown>,
+): Promise<void> {
   const server = createDatabase(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
     await checkConnection(server, databaseUrl);
@@ -26,5 +29,7 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return administerDatabase(databaseUrl, (server, name) => server.raw('drop database if exists ?? with (force)', [name]));
+  return administerDatabase(databaseUrl, (server, name) =>
+    server.raw('drop database if exists ?? with (force)', [name]),
+  );
 }

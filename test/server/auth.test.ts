@@ -5,13 +5,17 @@ import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = await setUpTestServer();
 const signIn = (email, password = TEST_PASSWORD) => createTestClient(server).post('/auth/login', { email, password });
-const redeemInvite = (inviteCode) => createTestClient(server).post('/auth/invite-redeem', { inviteCode, password: TEST_PASSWORD });
+const redeemInvite = (inviteCode) =>
+  createTestClient(server).post('/auth/invite-redeem', { inviteCode, password: TEST_PASSWORD });
 
 describe('sign-up', () => {
   it('starts a trial that ends at the company midnight after 30 whole days', async () => {
     const owner = await createOwner(server);
 
-    expect((await owner.get('/me')).company).toMatchObject({ planStatus: 'trial', trialEndsAt: '2027-02-08T06:00:00.000Z' });
+    expect((await owner.get('/me')).company).toMatchObject({
+      planStatus: 'trial',
+      trialEndsAt: '2027-02-08T06:00:00.000Z',
+    });
   });
 
   it('creates the built-in project', async () => {
@@ -23,7 +27,10 @@ describe('sign-up', () => {
   it('refuses an email that is in use, whatever its letter case', async () => {
     const { email } = await createOwner(server);
 
-    await expect(createOwner(server, { email: email.toUpperCase() })).rejects.toMatchObject({ status: 409, code: 'email_in_use' });
+    await expect(createOwner(server, { email: email.toUpperCase() })).rejects.toMatchObject({
+      status: 409,
+      code: 'email_in_use',
+    });
   });
 
   it('names the invalid field', async () => {

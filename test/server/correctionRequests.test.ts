@@ -37,7 +37,11 @@ it('shows the worker why a request was declined', async () => {
 
   await owner.post(`${path}/decline`, { decisionNote: 'The site was closed.' });
 
-  expect(await worker.get(path)).toMatchObject({ status: 'declined', decisionNote: 'The site was closed.', decidedByName: 'Maria Santos' });
+  expect(await worker.get(path)).toMatchObject({
+    status: 'declined',
+    decisionNote: 'The site was closed.',
+    decidedByName: 'Maria Santos',
+  });
 });
 
 it('refuses to approve a declined request', async () => {
@@ -50,7 +54,10 @@ it('refuses to approve a declined request', async () => {
 it('refuses to approve an overlap, and names the other entry', async () => {
   const path = await requestCorrection('11:00', '15:00');
 
-  await expect(owner.post(`${path}/approve`)).rejects.toMatchObject({ code: 'time_entry_overlap', details: { timeEntryId: entry.id } });
+  await expect(owner.post(`${path}/approve`)).rejects.toMatchObject({
+    code: 'time_entry_overlap',
+    details: { timeEntryId: entry.id },
+  });
 });
 
 it('approves with times that the office adjusted', async () => {
@@ -64,11 +71,15 @@ it('approves with times that the office adjusted', async () => {
 it('refuses a second pending request for one entry', async () => {
   await requestCorrection('08:00', '13:00', { timeEntryId: entry.id });
 
-  await expect(requestCorrection('08:00', '14:00', { timeEntryId: entry.id })).rejects.toMatchObject({ code: 'correction_pending' });
+  await expect(requestCorrection('08:00', '14:00', { timeEntryId: entry.id })).rejects.toMatchObject({
+    code: 'correction_pending',
+  });
 });
 
 it("refuses a request for a colleague's entry", async () => {
   const colleague = await createWorker(owner);
 
-  await expect(requestCorrection('08:00', '13:00', { timeEntryId: entry.id }, colleague)).rejects.toMatchObject({ status: 404 });
+  await expect(requestCorrection('08:00', '13:00', { timeEntryId: entry.id }, colleague)).rejects.toMatchObject({
+    status: 404,
+  });
 });

@@ -102,7 +102,9 @@ describe('a worker without a rate', () => {
   });
 
   it('is an action item', async () => {
-    expect((await company.owner.get('/dashboard')).actionItems).toMatchObject([{ type: 'rate_needed', subject: 'Luis Ortega' }]);
+    expect((await company.owner.get('/dashboard')).actionItems).toMatchObject([
+      { type: 'rate_needed', subject: 'Luis Ortega' },
+    ]);
   });
 
   it('is priced once a rate covers the date', async () => {

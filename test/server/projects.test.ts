@@ -10,7 +10,11 @@ it('subtracts labor from the contract for the margin', async () => {
 
   await addEntry(company, '2027-01-04 07:00', '15:00');
 
-  expect(await company.owner.get(`/projects/${company.project.id}`)).toMatchObject({ laborCostCents: 20_000, marginCents: 80_000, marginPct: 80 });
+  expect(await company.owner.get(`/projects/${company.project.id}`)).toMatchObject({
+    laborCostCents: 20_000,
+    marginCents: 80_000,
+    marginPct: 80,
+  });
 });
 
 it('has no margin percentage without a contract', async () => {
@@ -31,7 +35,9 @@ it("finds a project by its client's name, without case or accents", async () => 
   const client = await owner.post('/clients', { name: 'José Muñoz' });
   await createProject(owner, { clientId: client.id });
 
-  expect((await owner.get('/projects', { search: ' MUNOZ  jose' })).items).toMatchObject([{ name: 'Maple St. repaint' }]);
+  expect((await owner.get('/projects', { search: ' MUNOZ  jose' })).items).toMatchObject([
+    { name: 'Maple St. repaint' },
+  ]);
 });
 
 it('pages through every project once', async () => {
@@ -62,5 +68,7 @@ it.each([{ status: 'closed' }, { contractBaseCents: 100 }])('refuses %o on the b
 it("refuses another company's client", async () => {
   const client = await (await createOwner(server)).post('/clients', { name: 'Harper family' });
 
-  await expect(createProject(await createOwner(server), { clientId: client.id })).rejects.toMatchObject({ status: 404 });
+  await expect(createProject(await createOwner(server), { clientId: client.id })).rejects.toMatchObject({
+    status: 404,
+  });
 });

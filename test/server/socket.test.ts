@@ -21,7 +21,9 @@ it("delivers a notification in its recipient's language", async () => {
 
   await addEntry(company, '2027-01-07 07:00', '15:00');
 
-  await waitUntil(() => expect(messages.at(-1)).toMatchObject({ notification: { title: 'La oficina agregó un turno' } }));
+  await waitUntil(() =>
+    expect(messages.at(-1)).toMatchObject({ notification: { title: 'La oficina agregó un turno' } }),
+  );
 });
 
 it("sends a worker nothing about a colleague's entry", async () => {

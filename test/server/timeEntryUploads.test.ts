@@ -1,5 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addEntry, buildUpload, clockIn, clockOut, createCompany, createProject, createWorker } from '../support/fixtures';
+import {
+  addEntry,
+  buildUpload,
+  clockIn,
+  clockOut,
+  createCompany,
+  createProject,
+  createWorker,
+} from '../support/fixtures';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { toInstant } from '../support/testTime';
 
@@ -82,7 +90,10 @@ describe('an upload of a known id', () => {
   });
 
   it('fills missing coordinates', async () => {
-    expect(await worker.post('/time-entries', { ...upload, inLat: 39.7, inLng: -84.2 })).toMatchObject({ inLat: 39.7, inLng: -84.2 });
+    expect(await worker.post('/time-entries', { ...upload, inLat: 39.7, inLng: -84.2 })).toMatchObject({
+      inLat: 39.7,
+      inLng: -84.2,
+    });
   });
 
   it('keeps stored coordinates', async () => {
@@ -98,7 +109,11 @@ describe('an upload of a known id', () => {
   });
 
   it('never undoes an office edit', async () => {
-    const edit = { clockIn: toInstant('2027-01-08 06:30'), clockOut: toInstant('2027-01-08 14:00'), note: 'Early start' };
+    const edit = {
+      clockIn: toInstant('2027-01-08 06:30'),
+      clockOut: toInstant('2027-01-08 14:00'),
+      note: 'Early start',
+    };
     await owner.patch(`/time-entries/${upload.id}`, edit);
 
     expect(await clockOut(company, { ...upload, note: null }, '2027-01-08 15:00')).toMatchObject(edit);
@@ -127,10 +142,12 @@ describe('an overlap', () => {
   it('refuses a new closed entry, and names the other entry', async () => {
     const { id } = await addEntry(company, '2027-01-08 08:00', '12:00');
 
-    await expect(clockOut(company, buildUpload(company, '2027-01-08 11:00'), '2027-01-08 15:00')).rejects.toMatchObject({
-      code: 'time_entry_overlap',
-      details: { timeEntryId: id, projectName: 'Maple St. repaint' },
-    });
+    await expect(clockOut(company, buildUpload(company, '2027-01-08 11:00'), '2027-01-08 15:00')).rejects.toMatchObject(
+      {
+        code: 'time_entry_overlap',
+        details: { timeEntryId: id, projectName: 'Maple St. repaint' },
+      },
+    );
   });
 
   it('turns a clock-out into a correction request', async () => {
@@ -139,7 +156,12 @@ describe('an overlap', () => {
     await clockOut(company, await clockIn(company, '2027-01-08 11:00'), '2027-01-08 15:00');
 
     expect((await worker.get('/correction-requests')).items).toMatchObject([
-      { clockIn: '2027-01-08T17:00:00.000Z', clockOut: '2027-01-08T21:00:00.000Z', status: 'pending', isFromOverlap: true },
+      {
+        clockIn: '2027-01-08T17:00:00.000Z',
+        clockOut: '2027-01-08T21:00:00.000Z',
+        status: 'pending',
+        isFromOverlap: true,
+      },
     ]);
   });
 

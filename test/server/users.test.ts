@@ -15,7 +15,10 @@ describe('the worker limit', () => {
   it('refuses a sixteenth worker', async () => {
     const { owner } = await createFullCrew();
 
-    await expect(inviteUser(owner)).rejects.toMatchObject({ code: 'plan_limit_reached', message: 'plan limit reached' });
+    await expect(inviteUser(owner)).rejects.toMatchObject({
+      code: 'plan_limit_reached',
+      message: 'plan limit reached',
+    });
   });
 
   it('does not count office users', async () => {
@@ -29,7 +32,9 @@ describe('the worker limit', () => {
     await owner.delete(`/users/${workers[0].id}`);
     await inviteUser(owner);
 
-    await expect(owner.post(`/users/${workers[0].id}/reactivate`)).rejects.toMatchObject({ code: 'plan_limit_reached' });
+    await expect(owner.post(`/users/${workers[0].id}/reactivate`)).rejects.toMatchObject({
+      code: 'plan_limit_reached',
+    });
   });
 
   it('refuses to make an office user the sixteenth worker', async () => {
@@ -58,7 +63,9 @@ it('dates the rate of an invite from the start of the week', async () => {
 
   const { id } = await inviteUser(owner, { hourlyRateCents: 2400 });
 
-  expect((await owner.get(`/users/${id}/pay-rates`)).items).toMatchObject([{ hourlyRateCents: 2400, effectiveFrom: '2027-01-04' }]);
+  expect((await owner.get(`/users/${id}/pay-rates`)).items).toMatchObject([
+    { hourlyRateCents: 2400, effectiveFrom: '2027-01-04' },
+  ]);
 });
 
 it('refuses to invite a second owner', async () => {
@@ -68,14 +75,18 @@ it('refuses to invite a second owner', async () => {
 it('refuses to deactivate the owner', async () => {
   const owner = await createOwner(server);
 
-  await expect((await createOfficeUser(owner)).delete(`/users/${owner.id}`)).rejects.toMatchObject({ code: 'owner_fixed' });
+  await expect((await createOfficeUser(owner)).delete(`/users/${owner.id}`)).rejects.toMatchObject({
+    code: 'owner_fixed',
+  });
 });
 
 it("refuses to change the email of another user's account", async () => {
   const owner = await createOwner(server);
   const officeUser = await createOfficeUser(owner);
 
-  await expect(officeUser.patch(`/users/${owner.id}`, { email: generateEmail() })).rejects.toMatchObject({ code: 'email_owned_by_user' });
+  await expect(officeUser.patch(`/users/${owner.id}`, { email: generateEmail() })).rejects.toMatchObject({
+    code: 'email_owned_by_user',
+  });
 });
 
 it("keeps a deactivated worker's cost on the project", async () => {

@@ -30,6 +30,7 @@ export function createTestClient(server: { url: string }, token?: string) {
     put: (url: string, data?: unknown) => sendRequest({ method: 'put', url, data }),
     patch: (url: string, data?: unknown) => sendRequest({ method: 'patch', url, data }),
     delete: (url: string) => sendRequest({ method: 'delete', url }),
-    download: (url: string, params?: object): Promise<Buffer> => sendRequest({ url, params, responseType: 'arraybuffer' }),
+    download: (url: string, params?: object): Promise<Buffer> =>
+      sendRequest({ url, params, responseType: 'arraybuffer' }),
   };
 }

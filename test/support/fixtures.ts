@@ -17,7 +17,13 @@ export type TestUser = ReturnType<typeof createTestUser>;
 
 /** Signs a company up, and resolves to its owner: their user fields with an API client. */
 export async function createOwner(server: { url: string }, fields = {}) {
-  const input = { companyName: 'Brightside Painting', name: 'Maria Santos', email: generateEmail(), password: TEST_PASSWORD, timeZone: TEST_TIME_ZONE };
+  const input = {
+    companyName: 'Brightside Painting',
+    name: 'Maria Santos',
+    email: generateEmail(),
+    password: TEST_PASSWORD,
+    timeZone: TEST_TIME_ZONE,
+  };
   return createTestUser(server, await createTestClient(server).post('/auth/signup', { ...input, ...fields }));
 }
 
@@ -31,7 +37,10 @@ export async function createWorker(owner: TestUser, { hourlyRateCents = 2000, bi
   if (hourlyRateCents !== null) {
     await owner.post(`/users/${id}/pay-rates`, { hourlyRateCents, billRateCents, effectiveFrom: '2020-01-01' });
   }
-  const result = await createTestClient(owner.server).post('/auth/invite-redeem', { inviteCode, password: TEST_PASSWORD });
+  const result = await createTestClient(owner.server).post('/auth/invite-redeem', {
+    inviteCode,
+    password: TEST_PASSWORD,
+  });
   return createTestUser(owner.server, result);
 }
 
@@ -44,9 +53,16 @@ export function createProject(owner: TestUser, fields = {}) {
 }
 
 /** A company with its owner, one worker at $20 an hour, and one project. */
-export async function createCompany(server: { url: string }, fields: { owner?: object; worker?: object; project?: object } = {}) {
+export async function createCompany(
+  server: { url: string },
+  fields: { owner?: object; worker?: object; project?: object } = {},
+) {
   const owner = await createOwner(server, fields.owner);
-  return { owner, worker: await createWorker(owner, fields.worker), project: await createProject(owner, fields.project) };
+  return {
+    owner,
+    worker: await createWorker(owner, fields.worker),
+    project: await createProject(owner, fields.project),
+  };
 }
 export type TestCompany = Awaited<ReturnType<typeof createCompany>>;
 

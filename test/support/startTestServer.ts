@@ -6,7 +6,11 @@ import { createApp } from '@finish-tally/backend/createApp';
 import { createDependencies, type Dependencies } from '@finish-tally/backend/dependencies';
 import { startServer } from '@finish-tally/backend/startServer';
 import { startMailbox, type Mailbox } from '@finish-tally/dev/mailbox/startMailbox';
-import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from '@finish-tally/dev/server/databaseAdministration';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  replaceDatabaseName,
+} from '@finish-tally/dev/server/databaseAdministration';
 import { getDevelopmentSettings } from '@finish-tally/dev/server/developmentSettings';
 import { config as loadDotenv } from 'dotenv';
 import type { Express } from 'express';
@@ -32,13 +36,20 @@ export interface TestServerOptions {
 /** Creates an empty database on the PostgreSQL server of DATABASE_URL. */
 export async function createThrowawayDatabase(): Promise<string> {
   loadDotenv({ quiet: true });
-  const databaseUrl = replaceDatabaseName(getDevelopmentSettings().databaseUrl, `finish_tally_test_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = replaceDatabaseName(
+    getDevelopmentSettings().databaseUrl,
+    `finish_tally_test_${randomBytes(6).toString('hex')}`,
+  );
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
 }
 
 /** Starts the real server in this process, with its own database, media directory and SMTP server. */
-export async function startTestServer({ environment, getOverrides, wrapApp = (app) => app }: TestServerOptions = {}): Promise<TestServer> {
+export async function startTestServer({
+  environment,
+  getOverrides,
+  wrapApp = (app) => app,
+}: TestServerOptions = {}): Promise<TestServer> {
   const smtpPort = await getFreePort();
   const mailbox = await startMailbox(smtpPort);
   const databaseUrl = await createThrowawayDatabase();

@@ -1,5 +1,9 @@
 import {
-  inviteRedemptionInputSchema, profilePatchSchema, signInInputSchema, signUpInputSchema, type SignInResult,
+  inviteRedemptionInputSchema,
+  profilePatchSchema,
+  signInInputSchema,
+  signUpInputSchema,
+  type SignInResult,
 } from '@finish-tally/core/schemas/auth';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
@@ -14,7 +18,10 @@ import { signUp } from '../services/auth/signUp';
 
 export function createAuthRouter({ database, settings, getNow }: Dependencies): Router {
   const router = Router();
-  const toSignInResult = ({ actor, token }: Session): SignInResult => ({ token, ...toProfile(actor, settings.publicUrl) });
+  const toSignInResult = ({ actor, token }: Session): SignInResult => ({
+    token,
+    ...toProfile(actor, settings.publicUrl),
+  });
 
   router.post('/auth/signup', async (request, response) => {
     const input = signUpInputSchema.parse(request.body);
@@ -24,7 +31,9 @@ export function createAuthRouter({ database, settings, getNow }: Dependencies): 
 
   router.post('/auth/login', async (request, response) => {
     const input = signInInputSchema.parse(request.body);
-    const session = await limitPasswordAttempts(database, request, input.email, () => signIn(database, input, getNow()));
+    const session = await limitPasswordAttempts(database, request, input.email, () =>
+      signIn(database, input, getNow()),
+    );
     response.json(toSignInResult(session));
   });
 

@@ -1,5 +1,8 @@
 import {
-  correctionApprovalSchema, correctionDeclineSchema, correctionRequestInputSchema, correctionRequestListQuerySchema,
+  correctionApprovalSchema,
+  correctionDeclineSchema,
+  correctionRequestInputSchema,
+  correctionRequestListQuerySchema,
 } from '@finish-tally/core/schemas/correctionRequest';
 import { idParamsSchema } from '@finish-tally/core/schemas/fields';
 import { Router } from 'express';
@@ -20,7 +23,9 @@ export function createCorrectionRequestsRouter({ database }: Dependencies): Rout
 
   router.post('/correction-requests', requireUser, async (request, response) => {
     const input = correctionRequestInputSchema.parse(request.body);
-    response.status(201).json(await database.transaction((trx) => createCorrectionRequest(trx, getActor(request), input)));
+    response
+      .status(201)
+      .json(await database.transaction((trx) => createCorrectionRequest(trx, getActor(request), input)));
   });
 
   router.get('/correction-requests/:id', requireUser, async (request, response) => {

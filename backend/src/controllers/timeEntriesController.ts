@@ -1,5 +1,9 @@
 import { idParamsSchema } from '@finish-tally/core/schemas/fields';
-import { timeEntryInputSchema, timeEntryListQuerySchema, timeEntryPatchSchema } from '@finish-tally/core/schemas/timeEntry';
+import {
+  timeEntryInputSchema,
+  timeEntryListQuerySchema,
+  timeEntryPatchSchema,
+} from '@finish-tally/core/schemas/timeEntry';
 import { Router } from 'express';
 import { toSinglePage } from '../database/fetchPage';
 import type { Dependencies } from '../dependencies';

@@ -37,6 +37,7 @@ export function createDatabase(databaseUrl: string): Knex {
     // Keeps bound values, such as tokens, out of error messages and therefore out of the log.
     compileSqlOnError: false,
     wrapIdentifier: (name, quoteIdentifier) => quoteIdentifier(toSqlName(name)),
-    postProcessResponse: (result: unknown) => (Array.isArray(result) ? result.map(convertRowKeys) : convertRowKeys(result)),
+    postProcessResponse: (result: unknown) =>
+      Array.isArray(result) ? result.map(convertRowKeys) : convertRowKeys(result),
   });
 }

@@ -27,7 +27,8 @@ export function createDocumentMailTask(
     try {
       await mailer.sendMail(await buildMessage(delivery));
     } catch (error) {
-      if (job.attempts >= ATTEMPTS_BEFORE_FAILURE_IS_SHOWN) await database('mailDeliveries').where({ id }).update({ status: 'failed' });
+      if (job.attempts >= ATTEMPTS_BEFORE_FAILURE_IS_SHOWN)
+        await database('mailDeliveries').where({ id }).update({ status: 'failed' });
       throw error;
     }
     await database('mailDeliveries').where({ id }).update({ status: 'sent' });

@@ -32,7 +32,8 @@ export function loadSession({ database, settings, getNow }: Dependencies): Reque
 }
 
 export function getSession(request: Request): Session {
-  if (!request.session) throw new UnauthorizedError('unauthenticated', 'The session token is missing, unknown or expired');
+  if (!request.session)
+    throw new UnauthorizedError('unauthenticated', 'The session token is missing, unknown or expired');
   return request.session;
 }
 

@@ -12,7 +12,9 @@ const MAX_REPORTED_ISSUES = 20;
 const httpErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
 
 function translateZodError(error: z.ZodError): ApiError {
-  const issues = error.issues.slice(0, MAX_REPORTED_ISSUES).map(({ path, message }) => ({ path: path.join('.'), message }));
+  const issues = error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map(({ path, message }) => ({ path: path.join('.'), message }));
   const message = issues.map((issue) => `${issue.path || 'request'}: ${issue.message}`).join('; ');
   return new ApiError(400, 'invalid_input', message, { issues });
 }
@@ -23,7 +25,11 @@ export function toApiError(error: unknown): ApiError {
 
   const { data: httpError } = httpErrorSchema.safeParse(error);
   if (httpError) {
-    return new ApiError(httpError.status, httpError.status === 413 ? 'request_too_large' : 'invalid_input', httpError.message);
+    return new ApiError(
+      httpError.status,
+      httpError.status === 413 ? 'request_too_large' : 'invalid_input',
+      httpError.message,
+    );
   }
   return translateDatabaseError(error) ?? new ApiError(500, 'server_error', 'The server failed to handle the request');
 }

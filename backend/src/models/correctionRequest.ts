@@ -1,6 +1,9 @@
 import type { CorrectionRequest } from '@finish-tally/core/schemas/correctionRequest';
 
-export interface CorrectionRequestRow extends Omit<CorrectionRequest, 'userName' | 'projectName' | 'decidedByName'> { companyId: string; decidedBy: string | null; }
+export interface CorrectionRequestRow extends Omit<CorrectionRequest, 'userName' | 'projectName' | 'decidedByName'> {
+  companyId: string;
+  decidedBy: string | null;
+}
 
 declare module 'knex/types/tables' {
   interface Tables {

@@ -1,8 +1,12 @@
 import type { Notification } from '@finish-tally/core/schemas/notification';
 
-export interface NotificationRow extends Notification { sequence: number; companyId: string; userId: string;
-/** When one of the user's devices confirmed that it received the notification. */
-deliveredAt: string | null; }
+export interface NotificationRow extends Notification {
+  sequence: number;
+  companyId: string;
+  userId: string;
+  /** When one of the user's devices confirmed that it received the notification. */
+  deliveredAt: string | null;
+}
 
 declare module 'knex/types/tables' {
   interface Tables {

@@ -1,6 +1,8 @@
 import type { PayRate } from '@finish-tally/core/schemas/payRate';
 
-export interface PayRateRow extends PayRate { companyId: string; }
+export interface PayRateRow extends PayRate {
+  companyId: string;
+}
 
 declare module 'knex/types/tables' {
   interface Tables {

@@ -13,7 +13,8 @@ function sendMessage({ socket }: Connection, message: PushMessage): void {
 
 function deliverToConnection(connection: Connection, event: CompanyEvent): void {
   if (event.type === 'notification') {
-    if (event.userId === connection.userId) sendMessage(connection, { type: 'notification', notification: event.notification });
+    if (event.userId === connection.userId)
+      sendMessage(connection, { type: 'notification', notification: event.notification });
     return;
   }
 

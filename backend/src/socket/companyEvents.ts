@@ -10,7 +10,12 @@ const RECONNECT_DELAY_MS = 1000;
 const companyEventSchema = z.discriminatedUnion('type', [
   /** Sent by the `announce_change` trigger. `audience` is `everyone`, `office` or a user id. */
   z.object({ type: z.literal('changed'), companyId: z.string(), table: z.string(), audience: z.string() }),
-  z.object({ type: z.literal('notification'), companyId: z.string(), userId: z.string(), notification: notificationSchema }),
+  z.object({
+    type: z.literal('notification'),
+    companyId: z.string(),
+    userId: z.string(),
+    notification: notificationSchema,
+  }),
 ]);
 export type CompanyEvent = z.infer<typeof companyEventSchema>;
 
@@ -31,7 +36,7 @@ export async function listenForCompanyEvents(options: ListenerOptions): Promise<
   const { databaseUrl, logger, onEvent, onReconnect } = options;
   const logFailure = (error: unknown): void => logger.warn({ err: error }, `LISTEN ${CHANNEL} failed`);
   let client: pg.Client;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleReconnect(): void {
     reconnectTimer = setTimeout(() => void openConnection().then(onReconnect, logFailure), RECONNECT_DELAY_MS);

@@ -17,7 +17,7 @@ function readToken(request: IncomingMessage, publicUrl: string): string | undefi
 }
 
 /** Terminates each socket that has not answered the previous ping. */
-function startHeartbeat(socketServer: WebSocketServer): NodeJS.Timeout {
+function startHeartbeat(socketServer: WebSocketServer): ReturnType<typeof setTimeout> {
   const pingedSockets = new WeakSet<WebSocket>();
   return setInterval(() => {
     for (const socket of socketServer.clients) {
@@ -37,7 +37,12 @@ export async function startSocketServer(
 ): Promise<{ stop: () => Promise<void> }> {
   const registry = new ConnectionRegistry();
   // Clients send no messages.
-  const socketServer = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: 128, handleProtocols: () => SOCKET_PROTOCOL });
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: SOCKET_PATH,
+    maxPayload: 128,
+    handleProtocols: () => SOCKET_PROTOCOL,
+  });
   const terminateSockets = (): void => socketServer.clients.forEach((socket) => socket.terminate());
 
   async function upgradeConnection(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {

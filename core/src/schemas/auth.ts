@@ -34,7 +34,15 @@ export type InviteRedemptionInput = z.infer<typeof inviteRedemptionInputSchema>;
 
 /** The signed-in user and their company. */
 export const profileSchema = z.object({
-  user: userSchema.pick({ id: true, companyId: true, role: true, name: true, email: true, language: true, active: true }),
+  user: userSchema.pick({
+    id: true,
+    companyId: true,
+    role: true,
+    name: true,
+    email: true,
+    language: true,
+    active: true,
+  }),
   company: companySchema,
   /** The website's address, for links that leave the app. */
   publicUrl: z.string(),

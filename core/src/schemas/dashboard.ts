@@ -2,8 +2,19 @@ import { z } from 'zod';
 import { timeEntrySchema } from './timeEntry';
 
 const actionItemTypeSchema = z.enum([
-  'long_shift', 'unconfirmed_shift', 'correction_request', 'rate_needed', 'earlier_hours', 'receipt_blank', 'receipt_unconfirmed',
-  'receipt_duplicate', 'reimbursement_due', 'invoice_overdue', 'invoice_review', 'mail_failed', 'other',
+  'long_shift',
+  'unconfirmed_shift',
+  'correction_request',
+  'rate_needed',
+  'earlier_hours',
+  'receipt_blank',
+  'receipt_unconfirmed',
+  'receipt_duplicate',
+  'reimbursement_due',
+  'invoice_overdue',
+  'invoice_review',
+  'mail_failed',
+  'other',
 ]);
 export type ActionItemType = z.infer<typeof actionItemTypeSchema>;
 
@@ -33,7 +44,6 @@ export const dashboardSchema = z.object({
   crewCount: z.number(),
   hasWorkers: z.boolean(),
   hasProjects: z.boolean(),
-  hasEntries: z.boolean(),
   actionItems: z.array(actionItemSchema),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import {
-  addressSchema, createTextSchema, decimalSchema, idSchema, MAX_NAME_LENGTH, nameSchema, nonNegativeCentsSchema, percentageSchema,
+  addressSchema,
+  createTextSchema,
+  decimalSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  nameSchema,
+  nonNegativeCentsSchema,
+  percentageSchema,
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './page';
 

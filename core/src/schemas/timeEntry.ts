@@ -92,7 +92,12 @@ export type TimeEntryInput = z.infer<typeof timeEntryInputSchema>;
 export const timeEntryPatchSchema = typedEntrySchema.partial();
 export type TimeEntryPatch = z.infer<typeof timeEntryPatchSchema>;
 
-export const timeEntrySnapshotSchema = clockEntrySchema.pick({ projectName: true, clockIn: true, clockOut: true, note: true });
+export const timeEntrySnapshotSchema = clockEntrySchema.pick({
+  projectName: true,
+  clockIn: true,
+  clockOut: true,
+  note: true,
+});
 export type TimeEntrySnapshot = z.infer<typeof timeEntrySnapshotSchema>;
 
 export const timeEntryChangeSchema = z.object({

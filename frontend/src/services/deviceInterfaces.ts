@@ -29,8 +29,7 @@ export interface Coordinates {
 }
 
 export type LocationResult =
-  | { status: 'located'; coordinates: Coordinates }
-  | { status: 'denied' | 'servicesOff' | 'unavailable' };
+  { status: 'located'; coordinates: Coordinates } | { status: 'denied' | 'servicesOff' | 'unavailable' };
 
 export interface LocationService {
   /** Asks for foreground permission if needed. Never rejects, but can stay pending: the caller sets the timeout. */

@@ -4,7 +4,11 @@ import type { Actor } from './Actor';
 
 export function toProfile(actor: Actor, publicUrl: string): Profile {
   const { userId, companyId, role, name, email, language, company } = actor;
-  return { user: { id: userId, companyId, role, name, email, language, active: !actor.deactivatedAt }, company, publicUrl };
+  return {
+    user: { id: userId, companyId, role, name, email, language, active: !actor.deactivatedAt },
+    company,
+    publicUrl,
+  };
 }
 
 export async function updateProfile(database: Knex, actor: Actor, patch: ProfilePatch): Promise<Actor> {

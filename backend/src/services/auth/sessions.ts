@@ -22,7 +22,8 @@ const ACTOR_COLUMNS = [
   'users.deactivatedAt',
 ];
 
-type ActorRow = Actor['company'] & Pick<Actor, 'userId' | 'role' | 'email' | 'language' | 'deactivatedAt'> & { userName: string };
+type ActorRow = Actor['company'] &
+  Pick<Actor, 'userId' | 'role' | 'email' | 'language' | 'deactivatedAt'> & { userName: string };
 
 function selectActors(database: Knex): Knex.QueryBuilder {
   return database('users').join('companies', 'companies.id', 'users.companyId').select(ACTOR_COLUMNS);
@@ -49,7 +50,8 @@ export async function findActorByToken(database: Knex, token: string, now: Date)
     .first<ActorRow | undefined>();
   if (!row) return null;
 
-  const isPastUploadPeriod = row.deactivatedAt !== null && now.getTime() > toEpochMs(row.deactivatedAt) + MAX_UPLOAD_AGE_MS;
+  const isPastUploadPeriod =
+    row.deactivatedAt !== null && now.getTime() > toEpochMs(row.deactivatedAt) + MAX_UPLOAD_AGE_MS;
   return isPastUploadPeriod ? null : toActor(row, now);
 }
 
@@ -65,7 +67,12 @@ export interface Session {
 export async function createSession(database: Knex, userId: string, now: Date): Promise<Session> {
   const actor = await getActorByUserId(database, userId, now);
   const token = generateToken();
-  await database('sessions').insert({ tokenHash: hashToken(token), companyId: actor.companyId, userId, expiresAt: getExpiry(now) });
+  await database('sessions').insert({
+    tokenHash: hashToken(token),
+    companyId: actor.companyId,
+    userId,
+    expiresAt: getExpiry(now),
+  });
   return { actor, token };
 }
 
@@ -79,5 +86,7 @@ export async function extendSession(database: Knex, { actor, token }: Session): 
 }
 
 export async function deleteSession(database: Knex, token: string): Promise<void> {
-  await database('sessions').where({ tokenHash: hashToken(token) }).delete();
+  await database('sessions')
+    .where({ tokenHash: hashToken(token) })
+    .delete();
 }

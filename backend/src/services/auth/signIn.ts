@@ -19,13 +19,18 @@ export async function redeemInvite(database: Knex, input: InviteRedemptionInput,
   const passwordHash = await hashPassword(input.password);
 
   return database.transaction(async (trx) => {
-    const user = await trx('users').where({ inviteCode: input.inviteCode, active: true, passwordHash: null }).forUpdate().first();
+    const user = await trx('users')
+      .where({ inviteCode: input.inviteCode, active: true, passwordHash: null })
+      .forUpdate()
+      .first();
     if (!user?.inviteExpiresAt) throw new ValidationError('invite_invalid', 'inviteCode is unknown or already used');
     if (user.inviteExpiresAt <= now.toISOString()) {
       throw new ValidationError('invite_expired', `inviteCode expired at ${user.inviteExpiresAt}`);
     }
 
-    await trx('users').where({ id: user.id }).update({ passwordHash, inviteCode: null, inviteExpiresAt: null, language: input.language });
+    await trx('users')
+      .where({ id: user.id })
+      .update({ passwordHash, inviteCode: null, inviteExpiresAt: null, language: input.language });
     return createSession(trx, user.id, now);
   });
 }

@@ -23,9 +23,23 @@ export async function signUp(database: Knex, input: SignUpInput, now: Date): Pro
   const trialEndsAt = getTrialEnd(now, timeZone);
 
   return database.transaction(async (trx) => {
-    await trx('companies').insert({ id: companyId, name: companyName, timeZone, weekStart, overtimeRule, trialEndsAt, createdAt });
+    await trx('companies').insert({
+      id: companyId,
+      name: companyName,
+      timeZone,
+      weekStart,
+      overtimeRule,
+      trialEndsAt,
+      createdAt,
+    });
     await trx('users').insert({ id: userId, companyId, role: 'owner', name, email, language, passwordHash, createdAt });
-    await trx('projects').insert({ id: randomUUID(), companyId, name: BUILT_IN_PROJECT_NAME, isBuiltIn: true, createdAt });
+    await trx('projects').insert({
+      id: randomUUID(),
+      companyId,
+      name: BUILT_IN_PROJECT_NAME,
+      isBuiltIn: true,
+      createdAt,
+    });
     return createSession(trx, userId, now);
   });
 }

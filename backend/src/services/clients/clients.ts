@@ -7,23 +7,38 @@ import type { Actor } from '../auth/Actor';
 const CLIENT_COLUMNS = ['id', 'name', 'email', 'phone', 'address'] as const;
 
 export function listClients(database: Knex, { companyId }: Actor): Promise<Client[]> {
-  return database('clients').where({ companyId }).orderByRaw('lower(name)').select(...CLIENT_COLUMNS);
+  return database('clients')
+    .where({ companyId })
+    .orderByRaw('lower(name)')
+    .select(...CLIENT_COLUMNS);
 }
 
 export async function getClient(database: Knex, companyId: string, id: string): Promise<Client> {
-  const client = await database('clients').where({ companyId, id }).first(...CLIENT_COLUMNS);
+  const client = await database('clients')
+    .where({ companyId, id })
+    .first(...CLIENT_COLUMNS);
   if (!client) throw new NotFoundError('Client', id);
   return client;
 }
 
 export async function createClient(database: Knex, { companyId }: Actor, input: ClientInput): Promise<Client> {
   const { id = randomUUID() } = input;
-  await database('clients').insert({ ...input, id, companyId }).onConflict().ignore();
+  await database('clients')
+    .insert({ ...input, id, companyId })
+    .onConflict()
+    .ignore();
   return getClient(database, companyId, id);
 }
 
-export async function updateClient(database: Knex, { companyId }: Actor, id: string, patch: ClientPatch): Promise<Client> {
+export async function updateClient(
+  database: Knex,
+  { companyId }: Actor,
+  id: string,
+  patch: ClientPatch,
+): Promise<Client> {
   // `id` keeps the statement valid when `patch` is empty.
-  await database('clients').where({ companyId, id }).update({ ...patch, id });
+  await database('clients')
+    .where({ companyId, id })
+    .update({ ...patch, id });
   return getClient(database, companyId, id);
 }

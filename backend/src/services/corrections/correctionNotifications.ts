@@ -6,10 +6,18 @@ import { describeShift } from '../timeEntries/notifyEntryChange';
 
 const TITLES = {
   en: { requested: 'Time fix from', approved: 'Your time fix was approved', declined: 'Your time fix was declined' },
-  es: { requested: 'Corrección de horas de', approved: 'Aprobaron tu corrección de horas', declined: 'Rechazaron tu corrección de horas' },
+  es: {
+    requested: 'Corrección de horas de',
+    approved: 'Aprobaron tu corrección de horas',
+    declined: 'Rechazaron tu corrección de horas',
+  },
 };
 
-export function notifyCorrectionRequested(trx: Knex.Transaction, actor: Actor, request: CorrectionRequest): Promise<void> {
+export function notifyCorrectionRequested(
+  trx: Knex.Transaction,
+  actor: Actor,
+  request: CorrectionRequest,
+): Promise<void> {
   return notifyOffice(trx, actor.companyId, {
     type: 'correction_requested',
     path: `/time-fixes/${request.id}`,
@@ -21,11 +29,19 @@ export function notifyCorrectionRequested(trx: Knex.Transaction, actor: Actor, r
   });
 }
 
-export function notifyCorrectionDecided(trx: Knex.Transaction, actor: Actor, request: CorrectionRequest, status: 'approved' | 'declined'): Promise<void> {
+export function notifyCorrectionDecided(
+  trx: Knex.Transaction,
+  actor: Actor,
+  request: CorrectionRequest,
+  status: 'approved' | 'declined',
+): Promise<void> {
   return notifyUser(trx, request.userId, {
     type: `correction_${status}`,
     path: `/time-fixes/${request.id}`,
     now: actor.now,
-    getText: (language) => ({ title: TITLES[language][status], body: describeShift(request, actor.company.timeZone, language) }),
+    getText: (language) => ({
+      title: TITLES[language][status],
+      body: describeShift(request, actor.company.timeZone, language),
+    }),
   });
 }

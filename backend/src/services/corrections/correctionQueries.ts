@@ -1,5 +1,7 @@
 import {
-  correctionRequestSchema, type CorrectionRequest, type CorrectionRequestListQuery,
+  correctionRequestSchema,
+  type CorrectionRequest,
+  type CorrectionRequestListQuery,
 } from '@finish-tally/core/schemas/correctionRequest';
 import type { Page } from '@finish-tally/core/schemas/page';
 import type { Knex } from 'knex';
@@ -18,17 +20,28 @@ function selectRequests(database: Knex, actor: Actor): Knex.QueryBuilder {
     .join('projects', 'projects.id', 'correctionRequests.projectId')
     .leftJoin('users as deciders', 'deciders.id', 'correctionRequests.decidedBy')
     .where(getVisibilityFilter(actor, 'correctionRequests'))
-    .select(...STORED_COLUMNS, 'users.name as userName', 'projects.name as projectName', 'deciders.name as decidedByName');
+    .select(
+      ...STORED_COLUMNS,
+      'users.name as userName',
+      'projects.name as projectName',
+      'deciders.name as decidedByName',
+    );
 }
 
 export async function getCorrectionRequest(database: Knex, actor: Actor, id: string): Promise<CorrectionRequest> {
-  const request = await selectRequests(database, actor).where('correctionRequests.id', id).first<CorrectionRequest | undefined>();
+  const request = await selectRequests(database, actor)
+    .where('correctionRequests.id', id)
+    .first<CorrectionRequest | undefined>();
   if (!request) throw new NotFoundError('CorrectionRequest', id);
   return request;
 }
 
 /** Newest first. */
-export function listCorrectionRequests(database: Knex, actor: Actor, filter: CorrectionRequestListQuery): Promise<Page<CorrectionRequest>> {
+export function listCorrectionRequests(
+  database: Knex,
+  actor: Actor,
+  filter: CorrectionRequestListQuery,
+): Promise<Page<CorrectionRequest>> {
   const query = selectRequests(database, actor);
   if (filter.status) query.where('correctionRequests.status', filter.status);
   if (filter.userId) query.where('correctionRequests.userId', filter.userId);

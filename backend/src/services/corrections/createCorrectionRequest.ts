@@ -11,9 +11,15 @@ import { lockUser } from '../users/userQueries';
 import { notifyCorrectionRequested } from './correctionNotifications';
 import { getCorrectionRequest } from './correctionQueries';
 
-type NewRequest = CorrectionRequestInput & { id: string } & Partial<Pick<CorrectionRequestRow, 'original' | 'isFromOverlap'>>;
+type NewRequest = CorrectionRequestInput & { id: string } & Partial<
+    Pick<CorrectionRequestRow, 'original' | 'isFromOverlap'>
+  >;
 
-export async function insertCorrectionRequest(trx: Knex.Transaction, actor: Actor, fields: NewRequest): Promise<CorrectionRequest> {
+export async function insertCorrectionRequest(
+  trx: Knex.Transaction,
+  actor: Actor,
+  fields: NewRequest,
+): Promise<CorrectionRequest> {
   const { companyId, userId, now } = actor;
   await trx('correctionRequests').insert({ ...fields, companyId, userId, createdAt: now.toISOString() });
 
@@ -23,7 +29,11 @@ export async function insertCorrectionRequest(trx: Knex.Transaction, actor: Acto
 }
 
 /** Requests a correction of the actor's own entry or, without `timeEntryId`, a missed shift. */
-export async function createCorrectionRequest(trx: Knex.Transaction, actor: Actor, input: CorrectionRequestInput): Promise<CorrectionRequest> {
+export async function createCorrectionRequest(
+  trx: Knex.Transaction,
+  actor: Actor,
+  input: CorrectionRequestInput,
+): Promise<CorrectionRequest> {
   const { id = randomUUID(), timeEntryId } = input;
   await lockUser(trx, actor.companyId, actor.userId);
   const isRetry = await trx('correctionRequests').where({ id }).first('id');

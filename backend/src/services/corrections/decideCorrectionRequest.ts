@@ -1,4 +1,8 @@
-import type { CorrectionApproval, CorrectionDecline, CorrectionRequest } from '@finish-tally/core/schemas/correctionRequest';
+import type {
+  CorrectionApproval,
+  CorrectionDecline,
+  CorrectionRequest,
+} from '@finish-tally/core/schemas/correctionRequest';
 import type { TimeEntryInput } from '@finish-tally/core/schemas/timeEntry';
 import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
@@ -12,7 +16,12 @@ import { getCorrectionRequest } from './correctionQueries';
 type Decision = Partial<CorrectionRequestRow> & { status: 'approved' | 'declined' };
 
 /** Locks the request's worker. Repeating a decision is a retry; reversing one is a conflict. */
-async function lockRequest(trx: Knex.Transaction, actor: Actor, id: string, status: Decision['status']): Promise<CorrectionRequest> {
+async function lockRequest(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  status: Decision['status'],
+): Promise<CorrectionRequest> {
   await lockUser(trx, actor.companyId, (await getCorrectionRequest(trx, actor, id)).userId);
   const request = await getCorrectionRequest(trx, actor, id);
   if (request.status !== 'pending' && request.status !== status) {
@@ -21,22 +30,39 @@ async function lockRequest(trx: Knex.Transaction, actor: Actor, id: string, stat
   return request;
 }
 
-async function recordDecision(trx: Knex.Transaction, actor: Actor, id: string, decision: Decision): Promise<CorrectionRequest> {
-  await trx('correctionRequests').where({ id }).update({ ...decision, decidedBy: actor.userId, decidedAt: actor.now.toISOString() });
+async function recordDecision(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  decision: Decision,
+): Promise<CorrectionRequest> {
+  await trx('correctionRequests')
+    .where({ id })
+    .update({ ...decision, decidedBy: actor.userId, decidedAt: actor.now.toISOString() });
   const request = await getCorrectionRequest(trx, actor, id);
   await notifyCorrectionDecided(trx, actor, request, decision.status);
   return request;
 }
 
 /** Resolves to the id of the corrected entry, or of a new one when there is no undeleted entry to correct. */
-async function applyCorrection(trx: Knex.Transaction, actor: Actor, request: CorrectionRequest, times: TimeEntryInput): Promise<string> {
+async function applyCorrection(
+  trx: Knex.Transaction,
+  actor: Actor,
+  request: CorrectionRequest,
+  times: TimeEntryInput,
+): Promise<string> {
   const entry = request.timeEntryId ? await lockEntry(trx, actor, request.timeEntryId) : null;
   if (!entry || entry.deletedAt) return (await insertTypedEntry(trx, actor, request.userId, times)).id;
   await applyEntryPatch(trx, actor, entry, times);
   return entry.id;
 }
 
-export async function approveCorrectionRequest(trx: Knex.Transaction, actor: Actor, id: string, approval: CorrectionApproval): Promise<CorrectionRequest> {
+export async function approveCorrectionRequest(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  approval: CorrectionApproval,
+): Promise<CorrectionRequest> {
   const request = await lockRequest(trx, actor, id, 'approved');
   if (request.status === 'approved') return request;
 
@@ -45,7 +71,12 @@ export async function approveCorrectionRequest(trx: Knex.Transaction, actor: Act
   return recordDecision(trx, actor, id, { ...approval, timeEntryId, status: 'approved' });
 }
 
-export async function declineCorrectionRequest(trx: Knex.Transaction, actor: Actor, id: string, decline: CorrectionDecline): Promise<CorrectionRequest> {
+export async function declineCorrectionRequest(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  decline: CorrectionDecline,
+): Promise<CorrectionRequest> {
   const request = await lockRequest(trx, actor, id, 'declined');
   return request.status === 'declined' ? request : recordDecision(trx, actor, id, { ...decline, status: 'declined' });
 }

@@ -14,12 +14,14 @@ export async function getDashboard(database: Knex, actor: Actor): Promise<Dashbo
 
   // Reading the stored costs first means that an entry which closes meanwhile is never counted twice.
   const storedCosts = await database('laborCosts').where({ companyId }).whereBetween('date', [week.from, week.to]);
-  const [openEntries, openCosts, workerIds, firstProject, firstEntry, actionItems] = await Promise.all([
-    selectEntries(database, actor).where({ clockOut: null, deletedAt: null }).orderBy('clockIn').select<UnpricedEntry[]>(),
+  const [openEntries, openCosts, workerIds, firstProject, actionItems] = await Promise.all([
+    selectEntries(database, actor)
+      .where({ clockOut: null, deletedAt: null })
+      .orderBy('clockIn')
+      .select<UnpricedEntry[]>(),
     priceOpenEntries(database, actor),
     database('users').where({ companyId, role: 'worker', active: true }).pluck('id'),
     database('projects').where({ companyId, isBuiltIn: false }).first('id'),
-    database('timeEntries').where({ companyId }).first('id'),
     listActionItems(database, actor),
   ]);
 
@@ -36,7 +38,6 @@ export async function getDashboard(database: Knex, actor: Actor): Promise<Dashbo
     crewCount: new Set([...workerIds, ...openEntries.map((entry) => entry.userId)]).size,
     hasWorkers: workerIds.length > 0,
     hasProjects: firstProject !== undefined,
-    hasEntries: firstEntry !== undefined,
     actionItems,
   };
 }

@@ -5,7 +5,13 @@ import { listFailedMailItems } from '../mail/mailDeliveries';
 import { listCorrectionItems, listEarlierHoursItems, listMissingRateItems, listShiftItems } from './timeActionItems';
 
 /** In the order that the dashboard shows them. */
-const ACTION_ITEM_SOURCES = [listShiftItems, listCorrectionItems, listMissingRateItems, listEarlierHoursItems, listFailedMailItems];
+const ACTION_ITEM_SOURCES = [
+  listShiftItems,
+  listCorrectionItems,
+  listMissingRateItems,
+  listEarlierHoursItems,
+  listFailedMailItems,
+];
 
 export async function listActionItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
   const itemsBySource = await Promise.all(ACTION_ITEM_SOURCES.map((listItems) => listItems(database, actor)));

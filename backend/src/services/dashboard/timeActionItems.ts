@@ -11,7 +11,8 @@ import { selectEntries, type UnpricedEntry } from '../timeEntries/timeEntryQueri
 export const MAX_ITEMS_PER_TYPE = 20;
 
 export async function listShiftItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
-  const selectShifts = (): Knex.QueryBuilder => selectEntries(database, actor).whereNull('deletedAt').limit(MAX_ITEMS_PER_TYPE);
+  const selectShifts = (): Knex.QueryBuilder =>
+    selectEntries(database, actor).whereNull('deletedAt').limit(MAX_ITEMS_PER_TYPE);
   const longShifts = await selectShifts()
     .whereNull('clockOut')
     .where('clockIn', '<', toIsoString(actor.now.getTime() - MAX_SHIFT_MS))
@@ -28,14 +29,21 @@ export async function listShiftItems(database: Knex, actor: Actor): Promise<Acti
 
 export async function listCorrectionItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
   const { items } = await listCorrectionRequests(database, actor, { status: 'pending', limit: MAX_ITEMS_PER_TYPE });
-  return items.map(({ id, userName, clockIn }) => ({ type: 'correction_request', path: `/time-fixes/${id}`, subject: userName, instant: clockIn }));
+  return items.map(({ id, userName, clockIn }) => ({
+    type: 'correction_request',
+    path: `/time-fixes/${id}`,
+    subject: userName,
+    instant: clockIn,
+  }));
 }
 
 /** Lists each person who has unpriced time, and each active worker who has no rate for today. */
 export async function listMissingRateItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
   const { companyId } = actor;
   const unpricedUserIds = database('laborCosts').where({ companyId, costCents: null }).select('userId');
-  const currentRates = database('payRates').whereRaw('user_id = users.id').where('effectiveFrom', '<=', getToday(actor));
+  const currentRates = database('payRates')
+    .whereRaw('user_id = users.id')
+    .where('effectiveFrom', '<=', getToday(actor));
   const users = await database('users')
     .where({ companyId })
     .where((query) => {

@@ -8,13 +8,23 @@ import { getToday, type Actor } from '../auth/Actor';
 import { whereOverlapping } from '../timeEntries/clockEntries';
 import { PRICING_COLUMNS, priceWeeks, type PricingEntryRow } from './weekEntries';
 
-function priceOpenEntry(actor: Actor, openEntry: PricingEntryRow, closedEntries: PricingEntryRow[], rates: PricingRate[]): LaborCostRow[] {
+function priceOpenEntry(
+  actor: Actor,
+  openEntry: PricingEntryRow,
+  closedEntries: PricingEntryRow[],
+  rates: PricingRate[],
+): LaborCostRow[] {
   const { company, now } = actor;
   const from = getLocalDate(openEntry.clockIn, company.timeZone);
   const today = getToday(actor);
 
   return listCompanyWeeks({ from, to: today > from ? today : from }, company).flatMap((week) => {
-    const costs = priceWeeks([{ week, entries: [...closedEntries, openEntry] }], rates, company.timeZone, now.getTime());
+    const costs = priceWeeks(
+      [{ week, entries: [...closedEntries, openEntry] }],
+      rates,
+      company.timeZone,
+      now.getTime(),
+    );
     return costs
       .filter((cost) => cost.timeEntryId === openEntry.id)
       .map((cost) => {
@@ -22,7 +32,11 @@ function priceOpenEntry(actor: Actor, openEntry: PricingEntryRow, closedEntries:
         // The stored rows already hold the part of the week's supplement that the closed entries earned.
         const storedCosts = priceWeeks([{ week, entries: closedEntries }], rates, company.timeZone);
         const storedCents = sumBy(storedCosts, (storedCost) => storedCost.supplementCents);
-        return { ...cost, supplementCents: cost.supplementCents - storedCents, costCents: cost.costCents - storedCents };
+        return {
+          ...cost,
+          supplementCents: cost.supplementCents - storedCents,
+          costCents: cost.costCents - storedCents,
+        };
       });
   });
 }
@@ -34,7 +48,9 @@ export async function priceOpenEntries(
   filter: Partial<Pick<PricingEntryRow, 'id' | 'userId' | 'projectId'>> = {},
 ): Promise<LaborCostRow[]> {
   const { companyId, company, now } = actor;
-  const openEntries = await database('timeEntries').where({ ...filter, companyId, clockOut: null, deletedAt: null }).select(...PRICING_COLUMNS);
+  const openEntries = await database('timeEntries')
+    .where({ ...filter, companyId, clockOut: null, deletedAt: null })
+    .select(...PRICING_COLUMNS);
   if (openEntries.length === 0) return [];
 
   const userIds = openEntries.map((entry) => entry.userId);
@@ -43,12 +59,17 @@ export async function priceOpenEntries(
   const rates = await database('payRates').whereIn('userId', userIds);
   const closedEntries = await database('timeEntries')
     .whereIn('userId', userIds)
-    .whereNotIn('id', openEntries.map((entry) => entry.id))
+    .whereNotIn(
+      'id',
+      openEntries.map((entry) => entry.id),
+    )
     .whereNull('deletedAt')
     .where(whereOverlapping(firstWeek.previousDay.startMs, now))
     .select(...PRICING_COLUMNS);
 
   const ratesByUser = groupBy(rates, (rate) => rate.userId);
   const entriesByUser = groupBy(closedEntries, (entry) => entry.userId);
-  return openEntries.flatMap((entry) => priceOpenEntry(actor, entry, entriesByUser[entry.userId] ?? [], ratesByUser[entry.userId] ?? []));
+  return openEntries.flatMap((entry) =>
+    priceOpenEntry(actor, entry, entriesByUser[entry.userId] ?? [], ratesByUser[entry.userId] ?? []),
+  );
 }

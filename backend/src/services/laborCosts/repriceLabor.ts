@@ -18,7 +18,10 @@ export function listPricingRates(database: Knex, userId: string): Promise<Pricin
  * can change a cost calls this in its transaction, after `lockUser`. The settings are read here, under that lock.
  */
 export async function repriceLabor(trx: Knex.Transaction, userId: string, start: Instant, end: Instant): Promise<void> {
-  const company = await trx('companies').join('users', 'users.companyId', 'companies.id').where('users.id', userId).first<CompanyRow>('companies.*');
+  const company = await trx('companies')
+    .join('users', 'users.companyId', 'companies.id')
+    .where('users.id', userId)
+    .first<CompanyRow>('companies.*');
   const dates = getAffectedDates(start, end, company.timeZone);
   const weeks = await loadClosedEntriesByWeek(trx, userId, dates, company);
   const costs = priceWeeks(weeks, await listPricingRates(trx, userId), company.timeZone);
@@ -34,6 +37,9 @@ export async function repriceLaborFromDate(trx: Knex.Transaction, userId: string
   // Local midnight is less than one day before UTC midnight in every zone.
   if (date) query.where('clockOut', '>', `${addDays(date, -1)}T00:00:00Z`);
 
-  const span = await query.min({ start: 'clockIn' }).max({ end: 'clockOut' }).first<{ start: string | null; end: string | null }>();
+  const span = await query
+    .min({ start: 'clockIn' })
+    .max({ end: 'clockOut' })
+    .first<{ start: string | null; end: string | null }>();
   if (span.start && span.end) await repriceLabor(trx, userId, span.start, span.end);
 }

@@ -35,7 +35,10 @@ export async function loadClosedEntriesByWeek(
 
   return weeks.map((week) => {
     const [start, end] = [toIsoString(week.previousDay.startMs), toIsoString(week.endMs)];
-    return { week, entries: entries.filter(({ clockIn, clockOut }) => clockIn < end && clockOut !== null && clockOut > start) };
+    return {
+      week,
+      entries: entries.filter(({ clockIn, clockOut }) => clockIn < end && clockOut !== null && clockOut > start),
+    };
   });
 }
 

@@ -12,22 +12,37 @@ const FAILURE_DISPLAY_MS = 7 * DAY_MS;
 type NewDelivery = Pick<MailDeliveryRow, 'companyId' | 'documentId' | 'path' | 'recipient'>;
 
 /** Queues an email whose progress the sender can see. `taskName` names a task made by `createDocumentMailTask`. */
-export async function enqueueDocumentMail(trx: Knex.Transaction, taskName: string, delivery: NewDelivery, now: Date): Promise<void> {
+export async function enqueueDocumentMail(
+  trx: Knex.Transaction,
+  taskName: string,
+  delivery: NewDelivery,
+  now: Date,
+): Promise<void> {
   const id = randomUUID();
   // A new attempt supersedes the document's failed ones, and ends their retries.
-  await trx('mailDeliveries').where({ companyId: delivery.companyId, documentId: delivery.documentId, status: 'failed' }).delete();
+  await trx('mailDeliveries')
+    .where({ companyId: delivery.companyId, documentId: delivery.documentId, status: 'failed' })
+    .delete();
   await trx('mailDeliveries').insert({ ...delivery, id, createdAt: now.toISOString() });
   await enqueueJob(trx, taskName, { id });
 }
 
 /** Newest first. */
 export function listMailDeliveries(database: Knex, companyId: string, documentId: string): Promise<MailDelivery[]> {
-  return database('mailDeliveries').where({ companyId, documentId }).orderBy('createdAt', 'desc').select('id', 'recipient', 'status', 'createdAt');
+  return database('mailDeliveries')
+    .where({ companyId, documentId })
+    .orderBy('createdAt', 'desc')
+    .select('id', 'recipient', 'status', 'createdAt');
 }
 
 export async function listFailedMailItems(database: Knex, { companyId, now }: Actor): Promise<ActionItem[]> {
   const deliveries = await database('mailDeliveries')
     .where({ companyId, status: 'failed' })
     .where('createdAt', '>', toIsoString(now.getTime() - FAILURE_DISPLAY_MS));
-  return deliveries.map(({ path, recipient, createdAt }) => ({ type: 'mail_failed', path, subject: recipient, instant: createdAt }));
+  return deliveries.map(({ path, recipient, createdAt }) => ({
+    type: 'mail_failed',
+    path,
+    subject: recipient,
+    instant: createdAt,
+  }));
 }

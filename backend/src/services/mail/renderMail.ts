@@ -33,14 +33,31 @@ export function renderMail(content: MailContent, brand?: MailBrand): MailMessage
   const { to, subject, heading = subject, figure, paragraphs, action, attachments = [] } = content;
   const senderName = brand?.name ?? 'Finish Tally';
   const footerLines = [senderName, ...(brand?.contactLines ?? [])];
-  const logo = brand?.logo && { filename: 'logo.png', content: Buffer.from(brand.logo), contentType: 'image/png', cid: LOGO_CONTENT_ID };
+  const logo = brand?.logo && {
+    filename: 'logo.png',
+    content: Buffer.from(brand.logo),
+    contentType: 'image/png',
+    cid: LOGO_CONTENT_ID,
+  };
 
-  const textBlocks = [heading, figure && `${figure.label}: ${figure.value}`, ...paragraphs, action && `${action.label}: ${action.url}`];
+  const textBlocks = [
+    heading,
+    figure && `${figure.label}: ${figure.value}`,
+    ...paragraphs,
+    action && `${action.label}: ${action.url}`,
+  ];
   return {
     to,
     subject,
     text: compact([...textBlocks, footerLines.join('\n')]).join('\n\n'),
-    html: renderView('mail/message', { ...content, heading, senderName, footerLines, logoContentId: logo?.cid, colors: LIGHT_COLORS }),
+    html: renderView('mail/message', {
+      ...content,
+      heading,
+      senderName,
+      footerLines,
+      logoContentId: logo?.cid,
+      colors: LIGHT_COLORS,
+    }),
     attachments: compact([...attachments, logo]),
     ...(brand && { senderName, replyTo: { name: brand.name, address: brand.replyAddress } }),
   };

@@ -21,7 +21,11 @@ function truncateText(text: string): string {
   return characters.length > MAX_TEXT_LENGTH ? `${characters.slice(0, MAX_TEXT_LENGTH).join('')}…` : text;
 }
 
-async function insertNotifications(trx: Knex.Transaction, recipients: UserRow[], content: NotificationContent): Promise<void> {
+async function insertNotifications(
+  trx: Knex.Transaction,
+  recipients: UserRow[],
+  content: NotificationContent,
+): Promise<void> {
   const { type, path, now, getText } = content;
   for (const { id: userId, companyId, language } of recipients) {
     const id = randomUUID();
@@ -38,7 +42,14 @@ export async function notifyUser(trx: Knex.Transaction, userId: string, content:
 }
 
 /** Notifies the owner and each office user who can sign in. */
-export async function notifyOffice(trx: Knex.Transaction, companyId: string, content: NotificationContent): Promise<void> {
-  const recipients = await trx('users').where({ companyId, active: true }).whereNot({ role: 'worker' }).whereNotNull('passwordHash');
+export async function notifyOffice(
+  trx: Knex.Transaction,
+  companyId: string,
+  content: NotificationContent,
+): Promise<void> {
+  const recipients = await trx('users')
+    .where({ companyId, active: true })
+    .whereNot({ role: 'worker' })
+    .whereNotNull('passwordHash');
   await insertNotifications(trx, recipients, content);
 }

@@ -12,17 +12,25 @@ const PAY_RATE_COLUMNS = ['id', 'userId', 'hourlyRateCents', 'billRateCents', 'e
 /** Newest first. */
 export async function listPayRates(database: Knex, actor: Actor, userId: string): Promise<PayRate[]> {
   await getUserRow(database, actor.companyId, userId);
-  return database('payRates').where({ userId }).orderBy('effectiveFrom', 'desc').select(...PAY_RATE_COLUMNS);
+  return database('payRates')
+    .where({ userId })
+    .orderBy('effectiveFrom', 'desc')
+    .select(...PAY_RATE_COLUMNS);
 }
 
 export async function getPayRateHistory(database: Knex, actor: Actor, userId: string): Promise<PayRateHistory> {
   const rates = await listPayRates(database, actor, userId);
-  const firstUnpricedCost = await database('laborCosts').where({ companyId: actor.companyId, userId, costCents: null }).orderBy('date').first('date');
+  const firstUnpricedCost = await database('laborCosts')
+    .where({ companyId: actor.companyId, userId, costCents: null })
+    .orderBy('date')
+    .first('date');
   return { ...toSinglePage(rates), firstUnpricedDate: firstUnpricedCost?.date ?? null };
 }
 
 async function getPayRate(database: Knex, { companyId }: Actor, id: string): Promise<PayRate> {
-  const rate = await database('payRates').where({ companyId, id }).first(...PAY_RATE_COLUMNS);
+  const rate = await database('payRates')
+    .where({ companyId, id })
+    .first(...PAY_RATE_COLUMNS);
   if (!rate) throw new NotFoundError('PayRate', id);
   return rate;
 }
@@ -34,7 +42,12 @@ async function lockPayRate(trx: Knex.Transaction, actor: Actor, id: string): Pro
 }
 
 /** A worker has one rate for each effective date, so a second rate on a date replaces the first. */
-export async function createPayRate(trx: Knex.Transaction, actor: Actor, userId: string, input: PayRateInput): Promise<PayRate> {
+export async function createPayRate(
+  trx: Knex.Transaction,
+  actor: Actor,
+  userId: string,
+  input: PayRateInput,
+): Promise<PayRate> {
   const { id = randomUUID(), effectiveFrom, ...amounts } = input;
   const user = await lockUser(trx, actor.companyId, userId);
   const isRetry = await trx('payRates').where({ id }).first('id');
@@ -48,11 +61,18 @@ export async function createPayRate(trx: Knex.Transaction, actor: Actor, userId:
   return getPayRate(trx, actor, id);
 }
 
-export async function updatePayRate(trx: Knex.Transaction, actor: Actor, id: string, patch: PayRatePatch): Promise<PayRate> {
+export async function updatePayRate(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  patch: PayRatePatch,
+): Promise<PayRate> {
   const rate = await lockPayRate(trx, actor, id);
   const { effectiveFrom = rate.effectiveFrom } = patch;
 
-  await trx('payRates').where({ id }).update({ ...patch, effectiveFrom });
+  await trx('payRates')
+    .where({ id })
+    .update({ ...patch, effectiveFrom });
   await repriceLaborFromDate(trx, rate.userId, effectiveFrom < rate.effectiveFrom ? effectiveFrom : rate.effectiveFrom);
   return getPayRate(trx, actor, id);
 }

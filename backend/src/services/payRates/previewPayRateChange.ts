@@ -17,7 +17,9 @@ export async function previewPayRateChange(
   const currentRates = await listPayRates(database, actor, userId);
   const removedRate = currentRates.find((rate) => rate.id === removedRateId);
   if (removedRateId && !removedRate) throw new NotFoundError('PayRate', removedRateId);
-  const keptRates = currentRates.filter((rate) => rate !== removedRate && rate.effectiveFrom !== addedRate?.effectiveFrom);
+  const keptRates = currentRates.filter(
+    (rate) => rate !== removedRate && rate.effectiveFrom !== addedRate?.effectiveFrom,
+  );
 
   const today = getToday(actor);
   const [from = today] = compact([removedRate?.effectiveFrom, addedRate?.effectiveFrom]).sort();
@@ -25,7 +27,9 @@ export async function previewPayRateChange(
   const currentCosts = priceWeeks(weeks, currentRates, actor.company.timeZone);
   const changedCosts = priceWeeks(weeks, compact([...keptRates, addedRate]), actor.company.timeZone);
 
-  const repriced = sumLaborCosts(changedCosts.filter((cost, index) => cost.costCents !== currentCosts[index]?.costCents));
+  const repriced = sumLaborCosts(
+    changedCosts.filter((cost, index) => cost.costCents !== currentCosts[index]?.costCents),
+  );
   return {
     repricedMs: repriced.durationMs,
     unpricedMs: repriced.unpricedMs,

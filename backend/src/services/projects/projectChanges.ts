@@ -15,14 +15,24 @@ export async function createProject(database: Knex, actor: Actor, input: Project
   return getProject(database, actor, id);
 }
 
-export async function updateProject(trx: Knex.Transaction, actor: Actor, id: string, patch: ProjectPatch): Promise<Project> {
+export async function updateProject(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  patch: ProjectPatch,
+): Promise<Project> {
   const project = await lockProject(trx, actor.companyId, id);
   const { status = project.status, contractBaseCents = project.contractBaseCents, ...fields } = patch;
   if (project.isContractLocked && contractBaseCents !== project.contractBaseCents) {
-    throw new ConflictError('contract_locked', `contractBaseCents of project ${id} is fixed by a signed proposal or a pay application`);
+    throw new ConflictError(
+      'contract_locked',
+      `contractBaseCents of project ${id} is fixed by a signed proposal or a pay application`,
+    );
   }
 
   const closedAt = status === 'closed' ? (project.closedAt ?? actor.now.toISOString()) : null;
-  await trx('projects').where({ id }).update({ ...fields, contractBaseCents, closedAt });
+  await trx('projects')
+    .where({ id })
+    .update({ ...fields, contractBaseCents, closedAt });
   return getProject(trx, actor, id);
 }

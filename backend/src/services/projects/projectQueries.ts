@@ -9,7 +9,10 @@ import type { ProjectRow } from '../../models/project';
 import type { Actor } from '../auth/Actor';
 import { priceOpenEntries } from '../laborCosts/priceOpenEntries';
 
-interface ProjectCostRow extends ProjectRow, Pick<Project, 'clientName' | 'changeOrdersCents' | 'materialsCostCents' | 'laborMs' | 'unpricedMs'> {
+interface ProjectCostRow
+  extends
+    ProjectRow,
+    Pick<Project, 'clientName' | 'changeOrdersCents' | 'materialsCostCents' | 'laborMs' | 'unpricedMs'> {
   storedLaborCents: number;
   laborBurdenPct: number;
 }
@@ -31,9 +34,14 @@ const COST_JOINS = `
   ) changes`;
 
 function queryProjects(database: Knex, companyId: string, search?: string): Knex.QueryBuilder {
-  const query = database('projects').leftJoin('clients', 'clients.id', 'projects.clientId').where('projects.companyId', companyId);
+  const query = database('projects')
+    .leftJoin('clients', 'clients.id', 'projects.clientId')
+    .where('projects.companyId', companyId);
   for (const word of search?.match(/\S+/g) ?? []) {
-    query.whereRaw("strpos(lower(unaccent(concat_ws(' ', projects.name, projects.address, clients.name))), lower(unaccent(?))) > 0", [word]);
+    query.whereRaw(
+      "strpos(lower(unaccent(concat_ws(' ', projects.name, projects.address, clients.name))), lower(unaccent(?))) > 0",
+      [word],
+    );
   }
   return query;
 }
@@ -42,7 +50,14 @@ function selectCosts(query: Knex.QueryBuilder): Knex.QueryBuilder {
   return query
     .join('companies', 'companies.id', 'projects.companyId')
     .joinRaw(COST_JOINS)
-    .select('projects.*', 'clients.name as clientName', 'companies.laborBurdenPct', 'labor.*', 'materials.*', 'changes.*');
+    .select(
+      'projects.*',
+      'clients.name as clientName',
+      'companies.laborBurdenPct',
+      'labor.*',
+      'materials.*',
+      'changes.*',
+    );
 }
 
 function toProject(row: ProjectCostRow, openCosts: LaborCostRow[]): Project {
@@ -56,12 +71,19 @@ function toProject(row: ProjectCostRow, openCosts: LaborCostRow[]): Project {
     laborCostCents,
     laborMs: row.laborMs + openLabor.durationMs,
     unpricedMs: row.unpricedMs + openLabor.unpricedMs,
-    ...calculateMargin({ contractValueCents, laborCostCents, materialsCostCents: row.materialsCostCents, laborBurdenPct }),
+    ...calculateMargin({
+      contractValueCents,
+      laborCostCents,
+      materialsCostCents: row.materialsCostCents,
+      laborBurdenPct,
+    }),
   };
 }
 
 export async function getProject(database: Knex, actor: Actor, id: string): Promise<Project> {
-  const row = await selectCosts(queryProjects(database, actor.companyId)).where('projects.id', id).first<ProjectCostRow | undefined>();
+  const row = await selectCosts(queryProjects(database, actor.companyId))
+    .where('projects.id', id)
+    .first<ProjectCostRow | undefined>();
   if (!row) throw new NotFoundError('Project', id);
   return toProject(row, await priceOpenEntries(database, actor, { projectId: id }));
 }
@@ -76,5 +98,10 @@ export async function listProjects(database: Knex, actor: Actor, filter: Project
   const { totalCount, closedCount } = await queryProjects(database, actor.companyId, filter.search)
     .count({ totalCount: '*', closedCount: 'closedAt' })
     .first<{ totalCount: number; closedCount: number }>();
-  return { ...page, items: page.items.map((row) => toProject(row, openCosts)), activeCount: totalCount - closedCount, closedCount };
+  return {
+    ...page,
+    items: page.items.map((row) => toProject(row, openCosts)),
+    activeCount: totalCount - closedCount,
+    closedCount,
+  };
 }

@@ -17,7 +17,11 @@ export async function lockProject(trx: Knex.Transaction, companyId: string, id: 
 }
 
 /** By name, with closed projects last. */
-export function listProjectOptions(database: Knex, companyId: string, filter: Partial<Pick<ProjectRow, 'status'>> = {}): Promise<ProjectOption[]> {
+export function listProjectOptions(
+  database: Knex,
+  companyId: string,
+  filter: Partial<Pick<ProjectRow, 'status'>> = {},
+): Promise<ProjectOption[]> {
   return database('projects')
     .where({ ...filter, companyId })
     .orderByRaw('status, is_built_in, lower(name)')

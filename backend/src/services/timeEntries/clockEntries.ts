@@ -4,11 +4,17 @@ import type { Knex } from 'knex';
 import { NotFoundError } from '../../errors';
 import { getVisibilityFilter, type Actor } from '../auth/Actor';
 
-const STORED_COLUMNS = clockEntrySchema.omit({ projectName: true }).keyof().options.map((field) => `timeEntries.${field}`);
+const STORED_COLUMNS = clockEntrySchema
+  .omit({ projectName: true })
+  .keyof()
+  .options.map((field) => `timeEntries.${field}`);
 
 /** The columns of a ClockEntry, for `select` and `returning`. */
 export function getClockEntryColumns(database: Knex): (string | Knex.Raw)[] {
-  return [...STORED_COLUMNS, database.raw('(select name from projects where id = time_entries.project_id) as project_name')];
+  return [
+    ...STORED_COLUMNS,
+    database.raw('(select name from projects where id = time_entries.project_id) as project_name'),
+  ];
 }
 
 /** Matches the entries that overlap `start` to `end`; an open entry has no end. The expression matches an index. */

@@ -6,7 +6,12 @@ import { notifyEntryChange } from './notifyEntryChange';
 import { getTimeEntry } from './timeEntryQueries';
 import { applyEntryPatch, insertTypedEntry, lockEntry, markEntryDeleted } from './timeEntryWrites';
 
-export async function createTimeEntry(trx: Knex.Transaction, actor: Actor, userId: string, input: TimeEntryInput): Promise<TimeEntry> {
+export async function createTimeEntry(
+  trx: Knex.Transaction,
+  actor: Actor,
+  userId: string,
+  input: TimeEntryInput,
+): Promise<TimeEntry> {
   await lockUser(trx, actor.companyId, userId);
   const existingEntry = input.id && (await trx('timeEntries').where({ id: input.id }).first('id'));
   if (existingEntry) return getTimeEntry(trx, actor, existingEntry.id);
@@ -16,7 +21,12 @@ export async function createTimeEntry(trx: Knex.Transaction, actor: Actor, userI
   return getTimeEntry(trx, actor, entry.id);
 }
 
-export async function updateTimeEntry(trx: Knex.Transaction, actor: Actor, id: string, patch: TimeEntryPatch): Promise<TimeEntry> {
+export async function updateTimeEntry(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  patch: TimeEntryPatch,
+): Promise<TimeEntry> {
   const editedEntry = await applyEntryPatch(trx, actor, await lockEntry(trx, actor, id), patch);
   if (editedEntry) await notifyEntryChange(trx, actor, 'edited', editedEntry);
   return getTimeEntry(trx, actor, id);

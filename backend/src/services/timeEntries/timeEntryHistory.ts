@@ -25,11 +25,22 @@ export async function recordChange(
 }
 
 /** Newest first. */
-export async function listTimeEntryChanges(database: Knex, actor: Actor, timeEntryId: string): Promise<TimeEntryChange[]> {
+export async function listTimeEntryChanges(
+  database: Knex,
+  actor: Actor,
+  timeEntryId: string,
+): Promise<TimeEntryChange[]> {
   await getClockEntry(database, actor, timeEntryId);
   return database('timeEntryChanges')
     .join('users', 'users.id', 'timeEntryChanges.changedBy')
     .where({ timeEntryId })
     .orderBy('timeEntryChanges.id', 'desc')
-    .select<TimeEntryChange[]>('timeEntryChanges.id', 'action', 'users.name as changedByName', 'changedAt', 'before', 'after');
+    .select<TimeEntryChange[]>(
+      'timeEntryChanges.id',
+      'action',
+      'users.name as changedByName',
+      'changedAt',
+      'before',
+      'after',
+    );
 }

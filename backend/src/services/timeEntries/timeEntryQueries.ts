@@ -42,7 +42,11 @@ export async function getTimeEntry(database: Knex, actor: Actor, id: string): Pr
 }
 
 /** Newest first. */
-export async function listTimeEntries(database: Knex, actor: Actor, filter: TimeEntryListQuery): Promise<Page<TimeEntry>> {
+export async function listTimeEntries(
+  database: Knex,
+  actor: Actor,
+  filter: TimeEntryListQuery,
+): Promise<Page<TimeEntry>> {
   const { timeZone } = actor.company;
   const query = selectEntries(database, actor).whereNull('deletedAt');
   if (filter.userId) query.where('userId', filter.userId);

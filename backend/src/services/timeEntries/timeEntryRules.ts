@@ -22,11 +22,17 @@ export function assertEndAfterStart({ clockIn, clockOut }: ClosedInterval): void
 }
 
 /** Checks times that a person typed. `clockOut` is null for an entry that stays open. */
-export function assertTypedTimesValid({ clockIn, clockOut }: Pick<ClockEntry, 'clockIn' | 'clockOut'>, now: Date): void {
+export function assertTypedTimesValid(
+  { clockIn, clockOut }: Pick<ClockEntry, 'clockIn' | 'clockOut'>,
+  now: Date,
+): void {
   const lastInstant = clockOut ?? clockIn;
   if (clockOut !== null) assertEndAfterStart({ clockIn, clockOut });
   if (toEpochMs(lastInstant) - toEpochMs(clockIn) > MAX_TYPED_ENTRY_MS) {
-    throw new ValidationError('entry_too_long', `clockOut (${lastInstant}) is more than 24 hours after clockIn (${clockIn})`);
+    throw new ValidationError(
+      'entry_too_long',
+      `clockOut (${lastInstant}) is more than 24 hours after clockIn (${clockIn})`,
+    );
   }
   if (isInFuture(lastInstant, now)) {
     throw new ValidationError('time_in_future', `${lastInstant} is after the server time (${now.toISOString()})`);

@@ -13,7 +13,11 @@ type EntryTimes = Pick<ClockEntry, 'id' | 'userId' | 'clockIn' | 'clockOut'>;
 
 async function assertTimesAllowed(trx: Knex.Transaction, { now }: Actor, entry: EntryTimes): Promise<void> {
   assertTypedTimesValid(entry, now);
-  const [overlappingEntry] = await listOverlappingEntries(trx, { ...entry, clockOut: entry.clockOut ?? now.toISOString() }, now);
+  const [overlappingEntry] = await listOverlappingEntries(
+    trx,
+    { ...entry, clockOut: entry.clockOut ?? now.toISOString() },
+    now,
+  );
   if (overlappingEntry) throw createOverlapError(overlappingEntry);
 }
 
@@ -28,7 +32,12 @@ export async function lockEntry(trx: Knex.Transaction, actor: Actor, id: string)
 }
 
 /** The caller holds the lock on `userId`. */
-export async function insertTypedEntry(trx: Knex.Transaction, actor: Actor, userId: string, input: TimeEntryInput): Promise<ClockEntry> {
+export async function insertTypedEntry(
+  trx: Knex.Transaction,
+  actor: Actor,
+  userId: string,
+  input: TimeEntryInput,
+): Promise<ClockEntry> {
   const { id = randomUUID() } = input;
   const row = { ...input, id, userId };
   await assertTimesAllowed(trx, actor, row);
@@ -41,10 +50,20 @@ export async function insertTypedEntry(trx: Knex.Transaction, actor: Actor, user
 }
 
 /** `before` comes from `lockEntry`. Any patch clears `needsReview`. Resolves to the entry if it was edited, else null. */
-export async function applyEntryPatch(trx: Knex.Transaction, actor: Actor, before: ClockEntry, patch: TimeEntryPatch): Promise<ClockEntry | null> {
+export async function applyEntryPatch(
+  trx: Knex.Transaction,
+  actor: Actor,
+  before: ClockEntry,
+  patch: TimeEntryPatch,
+): Promise<ClockEntry | null> {
   const { id } = before;
   if (before.deletedAt) throw new ConflictError('time_entry_deleted', `Time entry ${id} is deleted`);
-  const { projectId = before.projectId, clockIn = before.clockIn, clockOut = before.clockOut, note = before.note } = patch;
+  const {
+    projectId = before.projectId,
+    clockIn = before.clockIn,
+    clockOut = before.clockOut,
+    note = before.note,
+  } = patch;
   const hasNewTimes = clockIn !== before.clockIn || clockOut !== before.clockOut;
   const hasNewNote = note !== before.note;
   const isEdited = hasNewTimes || hasNewNote || projectId !== before.projectId;
@@ -52,7 +71,9 @@ export async function applyEntryPatch(trx: Knex.Transaction, actor: Actor, befor
 
   if (hasNewTimes) await assertTimesAllowed(trx, actor, { ...before, clockIn, clockOut });
   const flags = { needsReview: false, ...(isEdited && { isEdited }), ...(hasNewNote && { isNoteEdited: true }) };
-  await trx('timeEntries').where({ id }).update({ projectId, clockIn, clockOut, note, ...flags });
+  await trx('timeEntries')
+    .where({ id })
+    .update({ projectId, clockIn, clockOut, note, ...flags });
 
   const after = await getClockEntry(trx, actor, id);
   await repriceEntry(trx, before);

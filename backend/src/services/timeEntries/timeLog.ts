@@ -28,7 +28,8 @@ export async function getTimeLog(database: Knex, actor: Actor, userId: string, r
 
 /** `hasEmptyQueue` is the phone's report that the server now holds all of its entries. */
 export async function synchronizeClock(database: Knex, actor: Actor, hasEmptyQueue: boolean): Promise<ClockSnapshot> {
-  if (hasEmptyQueue) await database('users').where({ id: actor.userId }).update({ lastSyncedAt: actor.now.toISOString() });
+  if (hasEmptyQueue)
+    await database('users').where({ id: actor.userId }).update({ lastSyncedAt: actor.now.toISOString() });
 
   const today = getToday(actor);
   const { from } = getCompanyWeek(addDays(today, -7), actor.company);

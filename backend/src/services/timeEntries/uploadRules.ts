@@ -12,21 +12,35 @@ export function assertDeviceClockPlausible({ clockIn, clockOut }: TimeEntryUploa
   const futureTap = [clockIn, clockOut].find((tap) => tap && isInFuture(tap, now));
   if (futureTap) {
     const serverTime = now.toISOString();
-    throw new ValidationError('device_clock_ahead', `Tap time ${futureTap} is more than 5 minutes after ${serverTime}`, { serverTime });
+    throw new ValidationError(
+      'device_clock_ahead',
+      `Tap time ${futureTap} is more than 5 minutes after ${serverTime}`,
+      { serverTime },
+    );
   }
 }
 
 /** The rules for an id that the server has not seen. A known entry can always be completed. */
-export async function assertNewUploadAllowed(database: Knex, actor: Actor, { clockIn, projectId }: TimeEntryUpload): Promise<void> {
+export async function assertNewUploadAllowed(
+  database: Knex,
+  actor: Actor,
+  { clockIn, projectId }: TimeEntryUpload,
+): Promise<void> {
   if (toEpochMs(clockIn) < actor.now.getTime() - MAX_UPLOAD_AGE_MS) {
     throw new ValidationError('entry_too_old', `clockIn (${clockIn}) is more than 7 days old`);
   }
   if (actor.deactivatedAt && clockIn >= actor.deactivatedAt) {
-    throw new ForbiddenError('account_deactivated', `clockIn (${clockIn}) is after the deactivation (${actor.deactivatedAt})`);
+    throw new ForbiddenError(
+      'account_deactivated',
+      `clockIn (${clockIn}) is after the deactivation (${actor.deactivatedAt})`,
+    );
   }
   const { closedAt } = await getProjectRow(database, actor.companyId, projectId);
   if (closedAt && clockIn >= closedAt) {
-    throw new ConflictError('project_closed', `clockIn (${clockIn}) is after project ${projectId} was closed (${closedAt})`);
+    throw new ConflictError(
+      'project_closed',
+      `clockIn (${clockIn}) is after project ${projectId} was closed (${closedAt})`,
+    );
   }
 }
 

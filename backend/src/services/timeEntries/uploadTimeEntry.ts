@@ -11,7 +11,12 @@ import { assertEndAfterStart, createOverlapError, listOverlappingEntries, type C
 import { assertDeviceClockPlausible, assertNewUploadAllowed, isReviewNeeded } from './uploadRules';
 
 /** An entry that another phone left open is no obstacle: its own clock-out is checked when it arrives. */
-async function findClosedOverlap(trx: Knex.Transaction, actor: Actor, id: string, interval: ClosedInterval): Promise<ClockEntry | undefined> {
+async function findClosedOverlap(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  interval: ClosedInterval,
+): Promise<ClockEntry | undefined> {
   const entries = await listOverlappingEntries(trx, { ...interval, id, userId: actor.userId }, actor.now);
   return entries.find((entry) => entry.clockOut !== null);
 }
@@ -35,7 +40,13 @@ async function insertEntry(trx: Knex.Transaction, actor: Actor, upload: TimeEntr
 }
 
 /** A clock-out is never refused for an overlap, which would leave the worker on the clock: the office decides. */
-async function closeEntry(trx: Knex.Transaction, actor: Actor, entry: TimeEntryRow, upload: TimeEntryUpload, clockOut: string): Promise<void> {
+async function closeEntry(
+  trx: Knex.Transaction,
+  actor: Actor,
+  entry: TimeEntryRow,
+  upload: TimeEntryUpload,
+  clockOut: string,
+): Promise<void> {
   const { id, projectId, clockIn } = entry;
   const interval = { clockIn, clockOut };
   assertEndAfterStart(interval);
@@ -65,7 +76,11 @@ function getMissingDetails(entry: TimeEntryRow, upload: TimeEntryUpload): Partia
  * Stores the clock's latest state of an entry. For a known id it only adds what is missing, so a retry
  * can never reopen an entry, recreate a deleted one or undo an office edit.
  */
-export async function uploadTimeEntry(trx: Knex.Transaction, actor: Actor, upload: TimeEntryUpload): Promise<ClockEntry> {
+export async function uploadTimeEntry(
+  trx: Knex.Transaction,
+  actor: Actor,
+  upload: TimeEntryUpload,
+): Promise<ClockEntry> {
   const { id } = upload;
   assertDeviceClockPlausible(upload, actor.now);
   await lockUser(trx, actor.companyId, actor.userId);
@@ -78,7 +93,9 @@ export async function uploadTimeEntry(trx: Knex.Transaction, actor: Actor, uploa
   if (entry.userId !== actor.userId) throw new NotFoundError('TimeEntry', id);
 
   if (entry.deletedAt === null) {
-    await trx('timeEntries').where({ id }).update({ ...getMissingDetails(entry, upload), syncedAt: actor.now.toISOString() });
+    await trx('timeEntries')
+      .where({ id })
+      .update({ ...getMissingDetails(entry, upload), syncedAt: actor.now.toISOString() });
     if (entry.clockOut === null && upload.clockOut) await closeEntry(trx, actor, entry, upload, upload.clockOut);
   }
   return getClockEntry(trx, actor, id);

@@ -9,7 +9,10 @@ export async function assertCanBeActive(
   company: CompanyRow,
   user: Pick<UserRow, 'id' | 'role' | 'email'>,
 ): Promise<void> {
-  const otherUsers = await trx('users').where({ companyId: company.id, active: true }).whereNot({ id: user.id }).select('role', 'email');
+  const otherUsers = await trx('users')
+    .where({ companyId: company.id, active: true })
+    .whereNot({ id: user.id })
+    .select('role', 'email');
 
   if (otherUsers.some(({ email }) => email === user.email)) {
     throw new ConflictError('email_in_use', 'Another active user of the company has this email');

@@ -14,7 +14,10 @@ import { getUser, lockUser } from './userQueries';
 const INVITE_LIFETIME_MS = 14 * DAY_MS;
 
 export function generateInvite(now: Date): Pick<UserRow, 'inviteCode' | 'inviteExpiresAt'> {
-  const characters = Array.from({ length: INVITE_CODE_LENGTH }, () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)]);
+  const characters = Array.from(
+    { length: INVITE_CODE_LENGTH },
+    () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
+  );
   return { inviteCode: characters.join(''), inviteExpiresAt: toIsoString(now.getTime() + INVITE_LIFETIME_MS) };
 }
 
@@ -36,7 +39,8 @@ export async function inviteUser(trx: Knex.Transaction, actor: Actor, input: Use
 
 export async function reissueInvite(trx: Knex.Transaction, actor: Actor, userId: string): Promise<User> {
   const user = await lockUser(trx, actor.companyId, userId);
-  if (user.passwordHash !== null) throw new ConflictError('invite_already_used', `User ${userId} already has a password`);
+  if (user.passwordHash !== null)
+    throw new ConflictError('invite_already_used', `User ${userId} already has a password`);
   if (!user.active) throw new ConflictError('user_deactivated', `User ${userId} is deactivated`);
 
   await trx('users').where({ id: userId }).update(generateInvite(actor.now));

@@ -9,7 +9,8 @@ import { generateInvite } from './invites';
 import { getUser, lockUser } from './userQueries';
 
 function assertNotOwner(user: UserRow): void {
-  if (user.role === 'owner') throw new ForbiddenError('owner_fixed', 'The owner cannot be deactivated or given another role');
+  if (user.role === 'owner')
+    throw new ForbiddenError('owner_fixed', 'The owner cannot be deactivated or given another role');
 }
 
 export async function updateUser(trx: Knex.Transaction, actor: Actor, userId: string, patch: UserPatch): Promise<User> {
@@ -20,11 +21,16 @@ export async function updateUser(trx: Knex.Transaction, actor: Actor, userId: st
   if (role !== user.role) assertNotOwner(user);
   // The email receives password resets, so changing it would hand over the account.
   if (email !== user.email && user.passwordHash !== null) {
-    throw new ConflictError('email_owned_by_user', `Only user ${userId} can change their email after redeeming the invite`);
+    throw new ConflictError(
+      'email_owned_by_user',
+      `Only user ${userId} can change their email after redeeming the invite`,
+    );
   }
   if (user.active) await assertCanBeActive(trx, company, { id: userId, role, email });
 
-  await trx('users').where({ id: userId }).update({ ...patch, role, email });
+  await trx('users')
+    .where({ id: userId })
+    .update({ ...patch, role, email });
   return getUser(trx, actor, userId);
 }
 
@@ -43,7 +49,9 @@ export async function reactivateUser(trx: Knex.Transaction, actor: Actor, userId
 
   await assertCanBeActive(trx, company, user);
   const invite = user.passwordHash === null ? generateInvite(actor.now) : {};
-  await trx('users').where({ id: userId }).update({ deactivatedAt: null, ...invite });
+  await trx('users')
+    .where({ id: userId })
+    .update({ deactivatedAt: null, ...invite });
   // A device that lost access at the deactivation does not regain it without the password.
   await trx('sessions').where({ userId }).delete();
   return getUser(trx, actor, userId);

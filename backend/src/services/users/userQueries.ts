@@ -31,7 +31,10 @@ export async function getUser(database: Knex, actor: Actor, userId: string): Pro
 
 export async function listUsers(database: Knex, actor: Actor): Promise<User[]> {
   const users = await database('users').where({ companyId: actor.companyId }).orderByRaw('lower(name)');
-  const rates = await database('payRates').whereIn('userId', users.map((user) => user.id));
+  const rates = await database('payRates').whereIn(
+    'userId',
+    users.map((user) => user.id),
+  );
   const ratesByUser = groupBy(rates, (rate) => rate.userId);
   return users.map((user) => toUser(user, getCurrentRateCents(actor, ratesByUser[user.id])));
 }

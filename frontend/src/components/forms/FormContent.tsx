@@ -1,0 +1,48 @@
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PADDING } from '../../constants/layout';
+import { ScreenLayoutContext } from '../../contexts/ScreenLayoutContext';
+import { createThemedStyles } from '../../hooks/useColors';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
+
+/** Room under the focused field for its error message. */
+const FIELD_CLEARANCE = 48;
+
+/** Scrolling fields with a footer. Both the focused field and the footer stay above the keyboard. */
+export function FormContent({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const insets = useSafeAreaInsets();
+  const layout = use(ScreenLayoutContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - insets.bottom + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={isDesktop && styles.desktopScroll}
+        contentContainerStyle={[layout, styles.fields]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          style={[layout, styles.footer]}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // On a desktop the footer follows a short form instead of sitting at the bottom of the window.
+  desktopScroll: { flexGrow: 0 },
+  fields: { gap: 12, paddingBottom: SCREEN_PADDING / 2 },
+  footer: { flexGrow: 0, gap: 8, paddingTop: 8, backgroundColor: colors.background },
+}));

@@ -1,0 +1,77 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTROL_RADIUS } from '../../constants/layout';
+import { FeedbackContext, type Confirmation, type Feedback } from '../../contexts/FeedbackContext';
+import { AppText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { Sheet } from './Sheet';
+
+const MIN_SNACKBAR_DURATION_MS = 3000;
+const READING_MS_PER_CHARACTER = 70;
+
+interface OpenConfirmation extends Confirmation {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+function ConfirmationSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: OpenConfirmation): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={() => onAnswer(false)}>
+      <AppText color="mutedText">{message}</AppText>
+      <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={() => onAnswer(true)} />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="outlined" onPress={() => onAnswer(false)} />
+    </Sheet>
+  );
+}
+
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const [message, setMessage] = useState('');
+  const [confirmation, setConfirmation] = useState<OpenConfirmation | null>(null);
+  const feedback = useMemo<Feedback>(
+    () => ({
+      showSnackbar: setMessage,
+      requestConfirmation: (request) =>
+        new Promise<boolean>((onAnswer) => setConfirmation({ ...request, onAnswer })).finally(() =>
+          setConfirmation(null),
+        ),
+    }),
+    [],
+  );
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {confirmation && <ConfirmationSheet {...confirmation} />}
+      {message !== '' && (
+        <Snackbar
+          key={message}
+          visible
+          duration={Math.max(MIN_SNACKBAR_DURATION_MS, message.length * READING_MS_PER_CHARACTER)}
+          onDismiss={() => setMessage('')}
+          pointerEvents="none"
+          wrapperStyle={[styles.wrapper, { top }]}
+          style={styles.snackbar}
+        >
+          {message}
+        </Snackbar>
+      )}
+    </FeedbackContext>
+  );
+}
+
+// The bottom of a screen holds its main button, so the snackbar sits below the app bar and lets taps through.
+const styles = StyleSheet.create({
+  wrapper: { bottom: 'auto', alignItems: 'center', marginTop: 48 },
+  snackbar: { width: '92%', maxWidth: 480, borderRadius: CONTROL_RADIUS },
+});

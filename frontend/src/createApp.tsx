@@ -1,0 +1,44 @@
+import type { ComponentType } from 'react';
+import { AppRoot } from './AppRoot';
+import { AppContext } from './contexts/AppContext';
+import { APP_ROUTES } from './navigation/appRoutes';
+import type { FeatureRoutes } from './navigation/routeTypes';
+import type { AppServices } from './services/AppServices';
+import { PreferencesService } from './services/PreferencesService';
+import { AuthService } from './services/session/AuthService';
+
+export interface AppOptions {
+  /** Screens that only this entry point has. */
+  extraRoutes?: FeatureRoutes[];
+  /** The URL prefix of every screen. */
+  basePath?: string;
+}
+
+export interface App {
+  Root: ComponentType;
+  /** Sends the queues and fetches what is new. It needs no mounted component, so a background task can call it. */
+  synchronize: () => Promise<void>;
+  stop: () => void;
+}
+
+export function createApp(services: AppServices, { extraRoutes = [], basePath = '' }: AppOptions = {}): App {
+  const auth = new AuthService(services);
+  const preferences = new PreferencesService(services);
+  const context = { ...services, auth, preferences, basePath };
+  const routes = [...APP_ROUTES, ...extraRoutes];
+  const startup = preferences.loadPreferences().then(() => auth.restoreSession());
+
+  return {
+    Root: () => (
+      <AppContext value={context}>
+        <AppRoot routes={routes} />
+      </AppContext>
+    ),
+    async synchronize() {
+      await startup;
+      const state = auth.store.getState();
+      if (state.status === 'signedIn') await state.session.synchronize();
+    },
+    stop: () => auth.stopSession(),
+  };
+}

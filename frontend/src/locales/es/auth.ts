@@ -1,0 +1,35 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  auth: {
+    tagline: 'Cada hora y cada recibo, en el trabajo correcto.',
+    signIn: 'Iniciar sesión',
+    password: 'Contraseña',
+    forgotPassword: '¿Olvidaste tu contraseña?',
+    newToCrew: '¿Eres nuevo en la cuadrilla?',
+    useInviteCode: 'Usar un código de invitación',
+    joinCrew: 'Únete a tu cuadrilla',
+    inviteCode: 'Código de invitación',
+    inviteCodeHint: 'Viene en el mensaje de tu jefe.',
+    newPassword: 'Elige una contraseña',
+    join: 'Unirme',
+    havePassword: 'Ya tengo contraseña',
+    sessionExpired: 'Se cerró tu sesión. Las horas guardadas en este teléfono se subirán cuando vuelvas a entrar.',
+    signOut: 'Cerrar sesión',
+    signOutAnyway: 'Cerrar sesión de todos modos',
+    unsentTitle_one: 'Falta subir {{count}} registro',
+    unsentTitle_other: 'Faltan subir {{count}} registros',
+    unsentMessage: 'No se pierde nada, pero la oficina no lo recibirá hasta que vuelvas a entrar en este teléfono.',
+    deactivatedTitle: 'Tu cuenta está desactivada',
+    deactivatedMessage: 'Tus horas se guardan para la nómina. Si es un error, habla con {{company}}.',
+    deactivatedPending: 'Por subir: {{count}}. No cierres sesión hasta que tengas señal.',
+  },
+  errors: {
+    invalid_credentials: 'El correo y la contraseña no coinciden.',
+    unauthenticated: 'Vuelve a iniciar sesión para continuar.',
+    invite_invalid: 'Ese código no es correcto o ya se usó.',
+    invite_expired: 'Ese código ya venció. Pídele uno nuevo a tu jefe.',
+    email_in_use: 'Ese correo ya pertenece a una cuenta activa.',
+    account_deactivated: 'Tu cuenta fue desactivada.',
+  },
+};

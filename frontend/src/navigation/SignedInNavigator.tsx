@@ -1,0 +1,105 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import type { NavigationState, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { BottomTabBar } from '../components/navigation/BottomTabBar';
+import { DrawerMenu } from '../components/navigation/DrawerMenu';
+import { DRAWER_WIDTH } from '../constants/layout';
+import { OFFICE_TABS, WORKER_TABS } from '../constants/sections';
+import { useSession } from '../contexts/SessionContext';
+import { useColors } from '../hooks/useColors';
+import { useIsDesktop } from '../hooks/useIsDesktop';
+import { AppNavigationContainer } from './AppNavigationContainer';
+import type { FeatureRoutes, SectionRoute, StackRoute } from './routeTypes';
+
+type DrawerParams = { Main: NavigatorScreenParams<{ Sections: NavigatorScreenParams<ParamListBase> }> };
+
+const Drawer = createDrawerNavigator<DrawerParams>();
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+interface MainNavigatorProps {
+  homeSection: string;
+  sections: SectionRoute[];
+  stackScreens: StackRoute[];
+}
+
+function MainNavigator({ homeSection, sections, stackScreens }: MainNavigatorProps): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Sections">
+        {() => (
+          <Tabs.Navigator
+            initialRouteName={homeSection}
+            backBehavior="fullHistory"
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <BottomTabBar {...props} />}
+          >
+            {sections.map(({ name, component }) => (
+              <Tabs.Screen key={name} name={name} component={component} />
+            ))}
+          </Tabs.Navigator>
+        )}
+      </Stack.Screen>
+      {stackScreens.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function getActiveSection(drawerState: NavigationState): string | undefined {
+  const tabState = drawerState.routes[0]?.state?.routes[0]?.state;
+  return tabState?.routes[tabState.index ?? 0]?.name;
+}
+
+/** A drawer around one stack, whose first screen holds the sections. Only the user's role's screens exist. */
+export function SignedInNavigator({ routes }: { routes: FeatureRoutes[] }): ReactElement {
+  const { user, isOffice } = useSession();
+  const isDesktop = useIsDesktop();
+  const colors = useColors();
+  const [homeSection] = isOffice ? OFFICE_TABS : WORKER_TABS;
+
+  const { sections, stackScreens, linkingConfig } = useMemo(() => {
+    const sections = routes.flatMap((feature) => feature.sections).filter(({ roles }) => roles.includes(user.role));
+    const stackScreens = routes
+      .flatMap((feature) => feature.stackScreens)
+      .filter(({ roles }) => roles.includes(user.role));
+    const screens = {
+      ...Object.fromEntries(stackScreens.map(({ name, path }) => [name, path])),
+      Sections: { screens: Object.fromEntries(sections.map(({ name }) => [name, name])) },
+    };
+    return {
+      sections,
+      stackScreens,
+      linkingConfig: { screens: { Main: { initialRouteName: 'Sections', screens } } } as const,
+    };
+  }, [routes, user.role]);
+
+  return (
+    <AppNavigationContainer<DrawerParams> linkingConfig={linkingConfig}>
+      <Drawer.Navigator
+        drawerContent={({ state, navigation }) => (
+          <DrawerMenu
+            navigation={navigation}
+            availableSections={sections.map(({ name }) => name)}
+            activeSection={getActiveSection(state) ?? homeSection}
+          />
+        )}
+        screenOptions={{
+          headerShown: false,
+          drawerType: isDesktop ? 'permanent' : 'front',
+          drawerStyle: { width: isDesktop ? DRAWER_WIDTH : 280, borderRightWidth: 0, backgroundColor: colors.header },
+          overlayColor: colors.backdrop,
+          // The edge swipe belongs to the system's back gesture.
+          swipeEdgeWidth: 0,
+        }}
+      >
+        <Drawer.Screen name="Main">
+          {() => <MainNavigator homeSection={homeSection} sections={sections} stackScreens={stackScreens} />}
+        </Drawer.Screen>
+      </Drawer.Navigator>
+    </AppNavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ClockSnapshot } from '@finish-tally/core/schemas/timeLog';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/basics/AppText';
+import { Section } from '../../../components/layouts/Section';
+import { useSession } from '../../../contexts/SessionContext';
+import { ClockButton } from './ClockButton';
+import { ClockLayout } from './ClockLayout';
+import { GreetingHero } from './GreetingHero';
+import { ProjectPicker } from './ProjectPicker';
+import { useClockTap } from './useClockTap';
+import { useProjectSuggestions } from './useProjectSuggestions';
+
+export function ClockedOutView({ snapshot }: { snapshot: ClockSnapshot }): ReactElement {
+  const { t } = useTranslation();
+  const { isReadOnly } = useSession();
+  const recordTap = useClockTap();
+  const suggestions = useProjectSuggestions(snapshot);
+  const [chosenProjectId, setChosenProjectId] = useState<string>();
+  const selected = suggestions.find(({ projectId }) => projectId === chosenProjectId) ?? suggestions[0];
+
+  const footer = (
+    <>
+      <ClockButton
+        kind="clockIn"
+        label={t('clock.clockIn')}
+        disabled={isReadOnly}
+        onPress={() => selected && recordTap((clock) => clock.clockIn(selected))}
+      />
+      <AppText variant="secondary" align="center" maxFontSizeMultiplier={1.2}>
+        {t('clock.locationNote')}
+      </AppText>
+    </>
+  );
+  return (
+    <ClockLayout hero={<GreetingHero snapshot={snapshot} />} footer={footer}>
+      <Section title={t('clock.whereAreYou')}>
+        <ProjectPicker suggestions={suggestions} selected={selected} onSelect={setChosenProjectId} />
+      </Section>
+    </ClockLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/basics/Icon';
+import { RowCard } from '../../../components/layouts/Card';
+import { Column } from '../../../components/layouts/Stack';
+import { ListRow } from '../../../components/lists/ListRow';
+import { OptionRow } from '../../../components/lists/OptionRow';
+import { ProjectSheet } from './ProjectSheet';
+import type { ProjectSuggestion } from './useProjectSuggestions';
+
+const VISIBLE_PROJECT_COUNT = 3;
+
+interface ProjectPickerProps {
+  suggestions: ProjectSuggestion[];
+  selected?: ProjectSuggestion;
+  onSelect: (projectId: string) => void;
+}
+
+export function ProjectPicker({ suggestions, selected, onSelect }: ProjectPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const likeliest = suggestions.slice(0, VISIBLE_PROJECT_COUNT);
+  // Rows keep their order under the thumb; only a project from the sheet joins them, at the top.
+  const visible = selected && !likeliest.includes(selected) ? [selected, ...likeliest] : likeliest;
+
+  return (
+    <Column gap={8}>
+      <Column gap={8} role="radiogroup" aria-label={t('common.project')}>
+        {visible.map((suggestion) => (
+          <RowCard key={suggestion.projectId} isHighlighted={suggestion === selected}>
+            <OptionRow
+              label={suggestion.projectName}
+              description={suggestion.description}
+              isSelected={suggestion === selected}
+              onPress={() => onSelect(suggestion.projectId)}
+            />
+          </RowCard>
+        ))}
+      </Column>
+      {suggestions.length > VISIBLE_PROJECT_COUNT && (
+        <RowCard>
+          <ListRow
+            leading={<Icon name="magnify" size={28} color="primary" />}
+            title={t('common.allProjects')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </RowCard>
+      )}
+      {isSheetOpen && (
+        <ProjectSheet
+          title={t('common.allProjects')}
+          suggestions={suggestions}
+          selectedProjectId={selected?.projectId}
+          onSelect={({ projectId }) => onSelect(projectId)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}

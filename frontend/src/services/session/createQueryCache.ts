@@ -1,0 +1,70 @@
+import { DAY_MS } from '@finish-tally/core/calendar';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import { sortBy } from 'es-toolkit/array';
+import type { KeyValueStorage, Unsubscribe } from '../deviceInterfaces';
+import { logFailure } from '../logFailure';
+import { STORAGE_FORMAT_VERSION } from '../storage/storedValue';
+import type { SessionService } from './SessionScope';
+
+const MAX_AGE_MS = 14 * DAY_MS;
+/** In characters. Android cannot read back a value above about 2 MB, and allows 6 MB in all. */
+export const MAX_STORED_CACHE_LENGTH = 500_000;
+
+export interface QueryCache extends SessionService {
+  queryClient: QueryClient;
+  removeStoredState: () => Promise<void>;
+}
+
+/** Keeps the most recently fetched queries that fit within MAX_STORED_CACHE_LENGTH. */
+export function serializeWithinLimit(client: PersistedClient): string {
+  let remainingLength = MAX_STORED_CACHE_LENGTH;
+  const queries = sortBy(client.clientState.queries, [(query) => -query.state.dataUpdatedAt]).filter((query) => {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) return false;
+    remainingLength -= length;
+    return true;
+  });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** The responses that one user has fetched, kept across restarts for offline reading. */
+export function createQueryCache(storage: KeyValueStorage, userId: string): QueryCache {
+  const key = `queries:${userId}`;
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The device's connectivity can be wrong, so a request is always tried, and `synchronize` repeats it.
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: MAX_AGE_MS },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const persistence = {
+    queryClient,
+    buster: String(STORAGE_FORMAT_VERSION),
+    persister: createAsyncStoragePersister({ storage, key, serialize: serializeWithinLimit }),
+  };
+  let stopPersisting: Unsubscribe | undefined;
+
+  return {
+    queryClient,
+    async start() {
+      await persistQueryClientRestore({ ...persistence, maxAge: MAX_AGE_MS }).catch(logFailure);
+      // By default a query whose refetch failed is dropped, and that is the one needed offline.
+      stopPersisting = persistQueryClientSubscribe({
+        ...persistence,
+        dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+      });
+    },
+    synchronize: () => queryClient.invalidateQueries(),
+    stop() {
+      stopPersisting?.();
+      queryClient.clear();
+    },
+    removeStoredState: () => storage.removeItem(key),
+  };
+}
