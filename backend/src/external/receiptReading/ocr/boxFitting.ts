@@ -1,8 +1,10 @@
-import { meanBy, sumBy } from 'es-toolkit';
-import { enclosePoints, type Point, type TextBox } from './geometry';
+import { meanBy, partition, sumBy } from 'es-toolkit';
+import { enclosePoints, listCorners, measureSpacing, type Point, type TextBox } from './geometry';
 import { estimateLocalAngle, estimatePageAngle } from './skew';
 
 const EXPANSION_RATIO = 1.7;
+/** In text heights. */
+const MAX_MERGED_VERTICAL_OFFSET = 0.25;
 
 /** Returns the direction in which `points` spread the most. */
 function calculatePrincipalAxis(points: Point[]): number {
@@ -19,12 +21,28 @@ function expandBox(box: TextBox): TextBox {
   return { ...box, width: box.width + 2 * margin, height: box.height + 2 * margin };
 }
 
+function isOverlapping(first: TextBox, second: TextBox): boolean {
+  const { gap, verticalOffset } = measureSpacing(first, second);
+  const isSimilarHeight = Math.max(first.height, second.height) < 1.5 * Math.min(first.height, second.height);
+  return gap < 0 && verticalOffset < MAX_MERGED_VERTICAL_OFFSET && isSimilarHeight;
+}
+
+/** The detector may split an amount at its decimal point; read apart, both halves would repeat the overlap. */
+function mergeOverlappingBoxes(boxes: TextBox[]): TextBox[] {
+  let mergedBoxes: TextBox[] = [];
+  for (const box of boxes) {
+    const [overlappingBoxes, otherBoxes] = partition(mergedBoxes, (other) => isOverlapping(box, other));
+    mergedBoxes = [...otherBoxes, enclosePoints([box, ...overlappingBoxes].flatMap(listCorners), box.angle)];
+  }
+  return mergedBoxes;
+}
+
 /** Fits a box to each group of text pixels, tilted like the text around it. */
 export function fitTextBoxes(components: Point[][]): TextBox[] {
   const roughBoxes = components.map((points) => enclosePoints(points, calculatePrincipalAxis(points)));
   const pageAngle = estimatePageAngle(roughBoxes);
-  return components
+  const boxes = components
     .map((points) => enclosePoints(points, estimateLocalAngle(roughBoxes, enclosePoints(points, 0), pageAngle)))
-    .filter((box) => Math.min(box.width, box.height) >= 0.5)
-    .map(expandBox);
+    .filter((box) => Math.min(box.width, box.height) >= 0.5);
+  return mergeOverlappingBoxes(boxes.map(expandBox));
 }

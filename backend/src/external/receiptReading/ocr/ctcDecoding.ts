@@ -1,4 +1,5 @@
-import { mean } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
+import type { RecognizedText } from '../textLine';
 
 /** The recognizer's classes are the blank (index 0), each dictionary entry, and the space (the last index). */
 export interface Alphabet {
@@ -6,14 +7,21 @@ export interface Alphabet {
   characters: { classIndex: number; character: string }[];
 }
 
-export interface RecognizedText {
-  text: string;
-  /** The mean probability of the characters, 0 to 1. */
-  confidence: number;
+interface Prediction {
+  /** Empty for the blank and the space. */
+  character: string;
+  probability: number;
 }
 
-// The model was trained mostly on Chinese, which has no spaces, so it underrates them.
-const MIN_SPACE_PROBABILITY = 0.05;
+interface DecodedCharacter extends Prediction {
+  /** The distance from the previous character. */
+  stepCount: number;
+  /** The highest probability of a space since the previous character. */
+  spaceProbability: number;
+}
+
+const MIN_SPACE_SCORE = 0.3;
+const SPACE_DISTANCE_EXPONENT = 10;
 
 /** Keeps only ASCII and its full-width forms, so that a smudge is never read as a Chinese character. */
 export function createAlphabet(dictionary: string[]): Alphabet {
@@ -23,9 +31,8 @@ export function createAlphabet(dictionary: string[]): Alphabet {
   return { classCount: dictionary.length + 2, characters };
 }
 
-/** The blank is the empty string. */
-function findLikeliestCharacter(step: Float32Array, alphabet: Alphabet): { character: string; probability: number } {
-  let likeliest = { character: '', probability: step[0] ?? 0 };
+function predictCharacter(step: Float32Array, alphabet: Alphabet): Prediction {
+  let likeliest = { character: '', probability: Math.max(step[0] ?? 0, step.at(-1) ?? 0) };
   for (const { classIndex, character } of alphabet.characters) {
     const probability = step[classIndex] ?? 0;
     if (probability > likeliest.probability) likeliest = { character, probability };
@@ -33,29 +40,50 @@ function findLikeliestCharacter(step: Float32Array, alphabet: Alphabet): { chara
   return likeliest;
 }
 
-/**
- * Greedy connectionist temporal classification (CTC) decoding. `probabilities` holds one distribution over the
- * classes for each narrow slice (step) of the text, left to right. A character may span several steps, so repeats
- * collapse into one unless a blank separates them.
- */
-export function decodeText(probabilities: Float32Array, alphabet: Alphabet): RecognizedText {
-  const characterProbabilities: number[] = [];
-  let text = '';
+/** A character may span several steps, so repeats collapse into one unless a blank separates them. */
+function decodeCharacters(probabilities: Float32Array, alphabet: Alphabet): DecodedCharacter[] {
+  const characters: DecodedCharacter[] = [];
   let previousCharacter = '';
+  let gap = { stepCount: 0, spaceProbability: 0 };
 
   for (let offset = 0; offset < probabilities.length; offset += alphabet.classCount) {
     const step = probabilities.subarray(offset, offset + alphabet.classCount);
-    const { character, probability } = findLikeliestCharacter(step, alphabet);
-    const isSpace = (step.at(-1) ?? 0) > (character === '' ? MIN_SPACE_PROBABILITY : probability);
-    if (isSpace) {
-      text += ' ';
-    } else if (character !== '' && character !== previousCharacter) {
-      text += character;
-      characterProbabilities.push(probability);
-    }
-    previousCharacter = isSpace ? ' ' : character;
-  }
+    const { character, probability } = predictCharacter(step, alphabet);
+    const lastDecoded = characters.at(-1);
+    gap = { stepCount: gap.stepCount + 1, spaceProbability: Math.max(gap.spaceProbability, step.at(-1) ?? 0) };
 
-  const confidence = characterProbabilities.length > 0 ? mean(characterProbabilities) : 0;
-  return { text: text.replace(/ +/g, ' ').trim(), confidence };
+    if (character !== '' && character !== previousCharacter) {
+      characters.push({ character, probability, ...gap });
+      gap = { stepCount: 0, spaceProbability: 0 };
+    } else if (character !== '' && lastDecoded) {
+      lastDecoded.probability = Math.max(lastDecoded.probability, probability);
+    }
+    previousCharacter = character;
+  }
+  return characters;
+}
+
+/** The model was trained mostly on Chinese and underrates spaces, so a wide gap raises their probability. */
+function joinCharacters(characters: DecodedCharacter[]): string {
+  const meanStepCount = meanBy(characters.slice(1), ({ stepCount }) => stepCount);
+  const startsWord = ({ spaceProbability, stepCount }: DecodedCharacter): boolean =>
+    spaceProbability * Math.max(stepCount / meanStepCount, 1) ** SPACE_DISTANCE_EXPONENT > MIN_SPACE_SCORE;
+  return characters
+    .map((decoded) => (startsWord(decoded) ? ' ' : '') + decoded.character)
+    .join('')
+    .trim();
+}
+
+/**
+ * Greedy connectionist temporal classification (CTC) decoding. `probabilities` holds one distribution over the
+ * classes for each narrow slice (step) of the image, from left to right.
+ */
+export function decodeText(probabilities: Float32Array, alphabet: Alphabet): RecognizedText {
+  const characters = decodeCharacters(probabilities, alphabet);
+  const digits = characters.filter(({ character }) => /\d/.test(character));
+  return {
+    text: joinCharacters(characters),
+    confidence: characters.length > 0 ? meanBy(characters, ({ probability }) => probability) : 0,
+    digitConfidence: Math.min(1, ...digits.map(({ probability }) => probability)),
+  };
 }

@@ -36,8 +36,24 @@ export function enclosePoints(points: Point[], angle: number): TextBox {
   return { ...center, width: right - left, height: bottom - top, angle };
 }
 
+/** Returns the point at `offset` from the box's center, measured along the box's own axes. */
+export function getBoxPoint(box: TextBox, offset: Point): Point {
+  const { x, y } = rotatePoint(offset, box.angle);
+  return { x: box.x + x, y: box.y + y };
+}
+
 export function listCorners(box: TextBox): Point[] {
-  return [-box.width / 2, box.width / 2]
-    .flatMap((x) => [-box.height / 2, box.height / 2].map((y) => rotatePoint({ x, y }, box.angle)))
-    .map((offset) => ({ x: box.x + offset.x, y: box.y + offset.y }));
+  return [-box.width / 2, box.width / 2].flatMap((x) =>
+    [-box.height / 2, box.height / 2].map((y) => getBoxPoint(box, { x, y })),
+  );
+}
+
+/** Measures along the boxes' own reading direction, which cancels skew. Both results are in text heights. */
+export function measureSpacing(first: TextBox, second: TextBox): { gap: number; verticalOffset: number } {
+  const offset = rotatePoint({ x: second.x - first.x, y: second.y - first.y }, -(first.angle + second.angle) / 2);
+  const textHeight = (first.height + second.height) / 2;
+  return {
+    gap: (Math.abs(offset.x) - (first.width + second.width) / 2) / textHeight,
+    verticalOffset: Math.abs(offset.y) / textHeight,
+  };
 }

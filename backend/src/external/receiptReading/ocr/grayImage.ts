@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
-import { rotatePoint, type Size, type TextBox } from './geometry';
+import { getBoxPoint, rotatePoint, type Size, type TextBox } from './geometry';
 
 /** One byte a pixel, row by row. */
 export interface GrayImage extends Size {
@@ -8,6 +8,9 @@ export interface GrayImage extends Size {
 }
 
 const MAX_SIDE_PIXELS = 3200;
+
+// No image is read twice, so the cache would only hold memory.
+sharp.cache(false);
 
 async function renderImage(pipeline: Sharp): Promise<GrayImage> {
   const { data, info } = await pipeline.grayscale().raw().toBuffer({ resolveWithObject: true });
@@ -30,28 +33,36 @@ export function rotateImage(image: GrayImage, clockwiseDegrees: number): Promise
   return renderImage(createPipeline(image).rotate(clockwiseDegrees));
 }
 
+function interpolateValues(from: number, to: number, fraction: number): number {
+  return from + (to - from) * fraction;
+}
+
 /** Bilinear interpolation. Coordinates outside the image take the nearest edge pixel. */
 function samplePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
   const column = clamp(x - 0.5, 0, width - 1);
   const row = clamp(y - 0.5, 0, height - 1);
-  const rightWeight = column - Math.floor(column);
-  const lowerWeight = row - Math.floor(row);
-  const index = Math.floor(row) * width + Math.floor(column);
-  const upper = (pixels[index] ?? 0) * (1 - rightWeight) + (pixels[index + 1] ?? 0) * rightWeight;
-  const lower = (pixels[index + width] ?? 0) * (1 - rightWeight) + (pixels[index + width + 1] ?? 0) * rightWeight;
-  return upper * (1 - lowerWeight) + lower * lowerWeight;
+  const left = Math.floor(column);
+  const right = Math.ceil(column);
+  const topOffset = Math.floor(row) * width;
+  const bottomOffset = Math.ceil(row) * width;
+  const upper = interpolateValues(pixels[topOffset + left] ?? 0, pixels[topOffset + right] ?? 0, column - left);
+  const lower = interpolateValues(pixels[bottomOffset + left] ?? 0, pixels[bottomOffset + right] ?? 0, column - left);
+  return interpolateValues(upper, lower, row - Math.floor(row));
 }
 
-/** Cuts out a rotated box as a level image of `size`. */
+/** Cuts out a rotated box as a level image of the given size. */
 export function cropBox(image: GrayImage, box: TextBox, { width, height }: Size): GrayImage {
   const columnStep = rotatePoint({ x: box.width / width, y: 0 }, box.angle);
-  const rowStep = rotatePoint({ x: 0, y: box.height / height }, box.angle);
-  const pixels = new Uint8Array(width * height).map((_, index) => {
-    const column = (index % width) - (width - 1) / 2;
-    const row = Math.floor(index / width) - (height - 1) / 2;
-    const x = box.x + column * columnStep.x + row * rowStep.x;
-    const y = box.y + column * columnStep.y + row * rowStep.y;
-    return Math.round(samplePixel(image, x, y));
-  });
+  const pixels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const start = getBoxPoint(box, {
+      x: (0.5 / width - 0.5) * box.width,
+      y: ((row + 0.5) / height - 0.5) * box.height,
+    });
+    for (let column = 0; column < width; column++) {
+      const value = samplePixel(image, start.x + column * columnStep.x, start.y + column * columnStep.y);
+      pixels[row * width + column] = Math.round(value);
+    }
+  }
   return { pixels, width, height };
 }

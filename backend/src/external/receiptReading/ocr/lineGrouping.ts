@@ -1,7 +1,7 @@
 import { clamp, meanBy, sortBy, sumBy, uniq } from 'es-toolkit';
 import type { ImageRegion } from '../../ReceiptReader';
 import type { TextLine } from '../textLine';
-import { enclosePoints, listCorners, rotatePoint, type Size, type TextBox } from './geometry';
+import { enclosePoints, listCorners, measureSpacing, rotatePoint, type Size, type TextBox } from './geometry';
 import type { RecognizedBox } from './recognition';
 import { estimatePageAngle } from './skew';
 
@@ -9,16 +9,6 @@ import { estimatePageAngle } from './skew';
 const MAX_VERTICAL_OFFSET = 0.6;
 const MAX_HORIZONTAL_OVERLAP = 1;
 const GAP_COST = 0.01;
-
-/** Measures along the boxes' own reading direction, which cancels skew. Both results are in text heights. */
-function measureSpacing(first: TextBox, second: TextBox): { gap: number; verticalOffset: number } {
-  const offset = rotatePoint({ x: second.x - first.x, y: second.y - first.y }, -(first.angle + second.angle) / 2);
-  const textHeight = (first.height + second.height) / 2;
-  return {
-    gap: (Math.abs(offset.x) - (first.width + second.width) / 2) / textHeight,
-    verticalOffset: Math.abs(offset.y) / textHeight,
-  };
-}
 
 function isStacked(first: TextBox, second: TextBox): boolean {
   return measureSpacing(first, second).gap < -MAX_HORIZONTAL_OVERLAP;
@@ -66,6 +56,7 @@ export function groupLines(boxes: RecognizedBox[], imageSize: Size): TextLine[] 
         .map((box) => box.text)
         .join(' '),
       confidence: sumBy(row, (box) => box.confidence * box.width) / rowWidth,
+      digitConfidence: Math.min(...row.map((box) => box.digitConfidence)),
       fontSize: sumBy(row, (box) => box.height * box.width) / rowWidth,
       region: calculateRegion(row, imageSize),
     };

@@ -1,0 +1,41 @@
+import { compact } from 'es-toolkit';
+import type { TextLine } from '../../textLine';
+import { normalizeLabel } from './amountRoles';
+import type { PrintedAmount } from './printedAmounts';
+
+export interface TotalSign {
+  sign: 1 | -1;
+  /** False when the receipt's minus signs contradict each other. */
+  isCertain: boolean;
+}
+
+// Whole lines only: nearly every sale prints these words in its return policy.
+const RETURN_HEADING =
+  /^(MERCHANDISE|CUSTOMER|SALES?|CASH|CHARGE)?(RETURN|REFUND|CREDIT(MEMO|NOTE|INVOICE))(RECEIPT|TRANSACTION|INVOICE|CUSTOMERCOPY|NO)?$/;
+
+function hasReturnHeading(lines: TextLine[], total: PrintedAmount): boolean {
+  return lines.slice(0, lines.indexOf(total.line)).some(({ text }) => RETURN_HEADING.test(normalizeLabel(text)));
+}
+
+/** Tells a return from a sale. A tender's minus sign is no indication, because some stores print one on every sale. */
+export function detectSign(lines: TextLine[], amounts: PrintedAmount[], total: PrintedAmount): TotalSign {
+  const isLabelledAsRefund = amounts.some(
+    ({ cents, role, label }) =>
+      cents === total.cents &&
+      role !== 'item' &&
+      /(REFUND|RETURN)(?!ABLE|S|POLICY)|TOTALCREDIT$/.test(normalizeLabel(label)),
+  );
+  if (isLabelledAsRefund) return { sign: -1, isCertain: true };
+
+  // An exchange has the heading too, but there the returned items have minus signs and the total has its own sign.
+  const hasMinusSigns = amounts.some(({ role, isNegative }) => role === 'item' && isNegative);
+  if (!hasMinusSigns && hasReturnHeading(lines, total)) return { sign: -1, isCertain: true };
+
+  const summary = compact([
+    amounts.find(({ role }) => role === 'subtotal'),
+    amounts.find(({ role }) => role === 'tax'),
+    total,
+  ]);
+  const isNegative = 2 * summary.filter((amount) => amount.isNegative).length >= summary.length;
+  return { sign: isNegative ? -1 : 1, isCertain: isNegative === total.isNegative };
+}
