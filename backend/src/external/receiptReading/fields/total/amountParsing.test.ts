@@ -16,7 +16,7 @@ it.each([
   expect(parseAmounts(text)).toMatchObject([{ cents, isNegative: false, isAmbiguous: false }]);
 });
 
-it.each(['-63.25', '-$63.25', '$-63.25', '63.25-', '(63.25)', '($63.25)', '63.25 CR'])(
+it.each(['-63.25', '-$63.25', '- $63.25', '$-63.25', '63.25-', '(63.25)', '($63.25)', '63.25 CR'])(
   'reads "%s" as negative',
   (text) => {
     expect(parseAmounts(`TOTAL ${text}`)).toMatchObject([{ cents: 6325, isNegative: true }]);

@@ -12,13 +12,14 @@ const DOLLARS = String.raw`(?<!\d[.,/]?)(?:\d{1,3}(?:(?:, ?|\.)\d{3}){1,2}|\d{1,
 // Excludes the start of a longer number, a date, a percentage or a time of day.
 const CENTS = String.raw`\d{2}(?!\d|[.,/-]\d| ?%| ?[AP]M\b)`;
 // One minus only: a run of dashes is a leader between the label and the amount.
-const PREFIX = String.raw`(?<prefix>(?<!-)-(?:\$ ?)?|\( ?\$? ?)?`;
+const PREFIX = String.raw`(?<prefix>(?<!-)-(?: ?\$ ?)?|\( ?\$? ?)?`;
 const SUFFIX = String.raw`(?<suffix> ?-(?![-$\d])| ?\)| ?CR\b)?`;
 
 const AMOUNT = new RegExp(String.raw`${PREFIX}(?<digits>(?:${DOLLARS} ?[.,] ?|(?<=^|[ $(-])\.)${CENTS})${SUFFIX}`, 'g');
 const AMOUNT_WITHOUT_DECIMAL_POINT = /^(?<label>\D*)(?<digits>\d{1,5}[ :-]\d{2})$/;
+const WHOLE_DOLLAR_TOTAL = /^TOTAL\W*\$ ?\d[\d,]{0,6}$/i;
 
-function parseCents(digits: string): number {
+function parseDigits(digits: string): number {
   return Number(digits.replace(/\D/g, ''));
 }
 
@@ -30,8 +31,11 @@ function repairDigits(text: string): string {
 }
 
 function parseAmountWithoutDecimalPoint(text: string): ParsedAmount[] {
+  if (WHOLE_DOLLAR_TOTAL.test(text))
+    return [{ label: text, cents: 100 * parseDigits(text), isNegative: false, isAmbiguous: true }];
+
   const { label = '', digits } = AMOUNT_WITHOUT_DECIMAL_POINT.exec(text)?.groups ?? {};
-  return digits ? [{ label, cents: parseCents(digits), isNegative: false, isAmbiguous: true }] : [];
+  return digits ? [{ label, cents: parseDigits(digits), isNegative: false, isAmbiguous: true }] : [];
 }
 
 /** Returns the amounts in one line of text from left to right, each labelled by the text before it. */
@@ -48,7 +52,7 @@ export function parseAmounts(lineText: string): ParsedAmount[] {
     return {
       // A lone amount may come before its label, as in "26.60 TOTAL PURCHASE".
       label: matches.length === 1 && !hasPrecedingLabel ? text.replace(match[0], ' ') : precedingText,
-      cents: parseCents(digits),
+      cents: parseDigits(digits),
       isNegative: /-|CR|\(.*\)/.test(prefix + suffix),
       isAmbiguous: index > 0 && !hasPrecedingLabel,
     };

@@ -11,6 +11,7 @@ export interface Calculation {
 const ADJUSTMENT_ROLES: AmountRole[] = ['tax', 'fee', 'discount', 'rounding'];
 // More terms would give so many combinations that a misread total could match one by chance.
 const MAX_TERM_COUNT = 6;
+const MAX_ROUNDING_CENTS = 5;
 
 function isAdjustment({ role }: PrintedAmount): boolean {
   return ADJUSTMENT_ROLES.includes(role);
@@ -26,10 +27,12 @@ function getSignedCents({ role, cents, isNegative }: PrintedAmount): number {
 }
 
 /** Any term may be left out, because receipts also print tax breakdowns and savings that are already applied. */
-function listContributions(term: PrintedAmount): number[] {
-  if (term.role === 'tender' || term.role === 'change') return [0];
-  if (term.role === 'item' || term.role === 'rounding') return [0, term.cents, -term.cents];
-  return [0, getSignedCents(term)];
+function listContributions(term: PrintedAmount, isBelowTotal: boolean): number[] {
+  // An unknown label below a total is most often a tender, and what remains after it is not the total.
+  const isPayment = term.role === 'tender' || term.role === 'change' || (term.role === 'item' && isBelowTotal);
+  const isRounding = term.role === 'rounding' || (term.role === 'item' && term.cents <= MAX_ROUNDING_CENTS);
+  if (isPayment && !isRounding) return [0];
+  return isRounding || term.role === 'item' ? [0, term.cents, -term.cents] : [0, getSignedCents(term)];
 }
 
 function canSumTo(targetCents: number, base: PrintedAmount, terms: PrintedAmount[]): boolean {
@@ -37,10 +40,13 @@ function canSumTo(targetCents: number, base: PrintedAmount, terms: PrintedAmount
   // An unlabelled amount directly above the tax is a subtotal whose label was misread.
   if (!isSummary(base) && terms[0]?.role !== 'tax') return false;
 
-  const possibleSums = terms.reduce(
-    (sums, term) => sums.flatMap((sum) => listContributions(term).map((cents) => sum + cents)),
-    [base.cents],
-  );
+  let possibleSums = [base.cents];
+  let isBelowTotal = base.role === 'total';
+  for (const term of terms) {
+    const contributions = listContributions(term, isBelowTotal);
+    possibleSums = possibleSums.flatMap((sum) => contributions.map((cents) => sum + cents));
+    isBelowTotal ||= term.role === 'total';
+  }
   return possibleSums.includes(targetCents);
 }
 

@@ -51,6 +51,8 @@ describe('a verified total', () => {
       'the account balance': ['PREVIOUS BALANCE 1,200.00', 'NEW BALANCE 1,284.37'],
       'cash back': ['DEBIT TEND 104.37', 'CHANGE DUE 20.00', '104.37 TOTAL PURCHASE'],
       'a tender with a minus sign': ['VISA -84.37'],
+      'an unknown tender that pays a part': ['PRO PERK 20.00', 'VISA 64.37'],
+      'suggested tips above their totals': ['Tip 15% 12.66', 'Total 97.03', 'Tip 18% 15.19', 'Total 99.56'],
       'suggested tips': ['18% Tip 15.19 Total 99.56'],
       'the return policy': ['RETURN POLICY DEFINITIONS', 'KEEP THIS RECEIPT FOR A', 'REFUND'],
     }),
@@ -102,6 +104,7 @@ describe('a blank total', () => {
     ['its digits are illegible', [{ text: 'TOTAL 84.37', digitConfidence: 0.5 }], [8437]],
     ['the photo ends above it', ['SUBTOTAL 78.12', 'TAX 6.25'], [8437, 7812]],
     ['the tax is next to its label', ['SUBTOTAL 78.12', 'TOTAL 6.25'], [625]],
+    ['it has no cents', ['TOTAL $84'], [8400]],
     ['only the cash is legible', ['CASH 100.00'], [10_000]],
     ['there is no text', [], []],
   ])('offers the candidates when %s', (_name, lines, candidateAmountsCents) => {
@@ -128,6 +131,7 @@ describe('a return', () => {
       parentheses: ['SUBTOTAL (58.43)', 'TAX (4.82)', 'TOTAL (63.25)'],
       "the total's label": ['SUBTOTAL 58.43', 'TAX 4.82', 'TOTAL RETURN: 63.25'],
       "the tender's label": ['TOTAL 63.25', 'REFUND TO VISA 63.25'],
+      "the copy's title": ['SUBTOTAL 58.43', 'TAX 4.82', 'TOTAL 63.25', 'REFUND-CUSTOMER COPY'],
       'a heading': ['CREDIT MEMO', 'SUBTOTAL 58.43', 'TAX 4.82', 'TOTAL 63.25'],
     }),
   )('is recognized by %s', (_name, lines) => {
@@ -141,7 +145,7 @@ describe('a return', () => {
     });
   });
 
-  it('is positive when it is exchanged for something dearer', () => {
+  it('is positive when it is exchanged for a more expensive item', () => {
     expect(readTotal(['RETURN', 'PRIMER -20.00', 'ENAMEL 98.12', ...SALE]).amountCents).toBe(8437);
   });
 });

@@ -9,9 +9,14 @@ export interface PrintedAmount extends ParsedAmount {
 }
 
 const MAX_DETACHED_LABEL_LENGTH = 20;
+const TIP_SUGGESTION = /^(?=.*%).*(TIP|GRATUITY.*TOTAL)/i;
 
-function isTipSuggestion(line: TextLine): boolean {
-  return line.text.includes('%') && /(TIP|GRATUITY).*TOTAL|TOTAL.*(TIP|GRATUITY)/.test(normalizeLabel(line.text));
+/** Suggested tips follow the total, and each may have a total of its own. */
+function removeTipSuggestions(amounts: PrintedAmount[]): PrintedAmount[] {
+  const totalIndex = amounts.findIndex(({ role }) => role === 'total');
+  const startIndex = amounts.findIndex(({ line }, index) => index > totalIndex && TIP_SUGGESTION.test(line.text));
+  if (totalIndex === -1 || startIndex === -1) return amounts;
+  return amounts.filter(({ role }, index) => index < startIndex || role === 'tender' || role === 'change');
 }
 
 /** A label on a line of its own names the amount on the adjacent line. */
@@ -50,13 +55,12 @@ function labelAmounts(line: TextLine, previousLine?: TextLine, nextLine?: TextLi
 
 /** Returns the amounts that belong to the purchase, in reading order. */
 export function listPrintedAmounts(lines: TextLine[]): PrintedAmount[] {
-  return lines
-    .flatMap((line, index) =>
-      labelAmounts(line, lines[index - 1], lines[index + 1]).map((amount) => ({
-        ...amount,
-        role: classifyLabel(amount.label),
-        line,
-      })),
-    )
-    .filter(({ role, cents, line }) => role !== 'information' && cents > 0 && !isTipSuggestion(line));
+  const amounts = lines.flatMap((line, index) =>
+    labelAmounts(line, lines[index - 1], lines[index + 1]).map((amount) => ({
+      ...amount,
+      role: classifyLabel(amount.label),
+      line,
+    })),
+  );
+  return removeTipSuggestions(amounts.filter(({ role, cents }) => role !== 'information' && cents > 0));
 }

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import type { TextLine } from '../../textLine';
 import { normalizeLabel } from './amountRoles';
 import type { PrintedAmount } from './printedAmounts';
@@ -11,10 +11,13 @@ export interface TotalSign {
 
 // Whole lines only: nearly every sale prints these words in its return policy.
 const RETURN_HEADING =
-  /^(MERCHANDISE|CUSTOMER|SALES?|CASH|CHARGE)?(RETURN|REFUND|CREDIT(MEMO|NOTE|INVOICE))(RECEIPT|TRANSACTION|INVOICE|CUSTOMERCOPY|NO)?$/;
+  /^(MERCHANDISE|CUSTOMER|SALES?|CASH|CHARGE)?(RETURN|REFUND|CREDIT(MEMO|NOTE|INVOICE))(RECEIPT|TRANSACTION|INVOICE|NO)?$/;
+const RETURN_COPY = /^(RETURN|REFUND)(CUSTOMER|STORE)COPY$/;
 
 function hasReturnHeading(lines: TextLine[], total: PrintedAmount): boolean {
-  return lines.slice(0, lines.indexOf(total.line)).some(({ text }) => RETURN_HEADING.test(normalizeLabel(text)));
+  const labels = lines.map(({ text }) => normalizeLabel(text));
+  const precedingLabels = labels.slice(0, lines.indexOf(total.line));
+  return precedingLabels.some((label) => RETURN_HEADING.test(label)) || labels.some((label) => RETURN_COPY.test(label));
 }
 
 /** Tells a return from a sale. A tender's minus sign is no indication, because some stores print one on every sale. */
@@ -27,9 +30,13 @@ export function detectSign(lines: TextLine[], amounts: PrintedAmount[], total: P
   );
   if (isLabelledAsRefund) return { sign: -1, isCertain: true };
 
-  // An exchange has the heading too, but there the returned items have minus signs and the total has its own sign.
-  const hasMinusSigns = amounts.some(({ role, isNegative }) => role === 'item' && isNegative);
-  if (!hasMinusSigns && hasReturnHeading(lines, total)) return { sign: -1, isCertain: true };
+  // An exchange has the heading too, but it has items of both signs and its total may have either.
+  const isExchange =
+    uniqBy(
+      amounts.filter(({ role }) => role === 'item'),
+      ({ isNegative }) => isNegative,
+    ).length > 1;
+  if (!isExchange && hasReturnHeading(lines, total)) return { sign: -1, isCertain: true };
 
   const summary = compact([
     amounts.find(({ role }) => role === 'subtotal'),
