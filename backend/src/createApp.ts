@@ -6,6 +6,7 @@ import { loadSession } from './middleware/authentication';
 import { handleErrors, rejectUnknownRoute } from './middleware/errorHandler';
 import { logRequests } from './middleware/requestLog';
 import { disableCaching, setSecurityHeaders } from './middleware/responseHeaders';
+import { createClientPageRouter } from './website/clientPage/clientPageRouter';
 import { createWebDashboardRouter } from './website/webDashboardRouter';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -18,6 +19,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createWebDashboardRouter());
   app.use(disableCaching, loadSession(dependencies));
   app.use(createApiRouter(dependencies));
+  app.use(createClientPageRouter(dependencies));
   app.use(rejectUnknownRoute, handleErrors(logger));
   return app;
 }

@@ -1,7 +1,12 @@
 import type { Dependencies } from '@finish-tally/backend/dependencies';
+import { seedBilling } from './seedBilling';
 import type { SeedContext } from './SeedContext';
+import { seedPayroll } from './seedPayroll';
 import { seedPeople } from './seedPeople';
 import { seedProjects } from './seedProjects';
+import { seedProposals } from './seedProposals';
+import { seedReceipts } from './seedReceipts';
+import { seedSchedule } from './seedSchedule';
 import { seedTimeEntries } from './seedTimeEntries';
 
 /** Creates Brightside Painting, a fictional company with six weeks of history up to now. */
@@ -15,6 +20,11 @@ export function seedCompany(
     const context = { ...dependencies, trx, actors, projectIds };
 
     await seedTimeEntries(context);
+    await seedSchedule(context);
+    await seedReceipts(context);
+    await seedProposals(context);
+    await seedBilling(context);
+    await seedPayroll(context);
     return { actors, projectIds };
   });
 }

@@ -1,6 +1,6 @@
 import { createSession } from '@finish-tally/backend/services/auth/sessions';
 import { seedCompany } from '@finish-tally/dev/seed/seedCompany';
-import { createI18n } from '@finish-tally/frontend/src/locales/createI18n';
+import { createI18n } from '@finish-tally/frontend/src/locales/createI18n.ts';
 import { test as browserTest } from '../support/browserTest';
 import { createTestClient } from '../support/createTestClient';
 import { TEST_TIME_ZONE } from '../support/testTime';
@@ -53,6 +53,7 @@ export const test = browserTest.extend({
 
     return use(async (name, { isLoading = false, fullPage = false } = {}) => {
       await page.getByRole('heading').first().waitFor();
+      await page.mouse.move(0, 0);
       do await page.waitForTimeout(SETTLE_TIME_MS);
       while (pendingRequests.size > 0 && !isLoading);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png`, fullPage });

@@ -1,6 +1,6 @@
 import { createApp } from '@finish-tally/frontend/src/createApp';
 import { createSocketPushService } from '@finish-tally/frontend/src/services/push/createSocketPushService';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 // The Node build, by its path, since jest-expo would resolve `ws` to a stub.
 import WebSocket from '../../node_modules/ws/index.js';
@@ -9,13 +9,13 @@ import { createNodeHttpClient } from './createTestClient';
 
 let runningApp;
 
-function terminateApp() {
-  if (!runningApp) return;
-  screen.unmount();
-  runningApp.stop();
-  runningApp = undefined;
+async function terminateApp() {
+  await cleanupAsync();
+  runningApp?.stop();
 }
 afterEach(terminateApp);
+// Responses and pushes from a real server arrive outside act(), so React must not expect it.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 /** The real app on a fake device, talking to `server` over real HTTP and a real WebSocket. */
 export function createTestPhone(server) {
@@ -41,7 +41,7 @@ export function createTestPhone(server) {
 
     /** Cold-starts the app, after terminating it if it runs. `path` is opened as a link. */
     async launch(path?: string) {
-      terminateApp();
+      await terminateApp();
       jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `finishtally:/${path}` : null);
       runningApp = createApp(services);
       render(<runningApp.Root />);

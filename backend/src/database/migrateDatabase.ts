@@ -9,6 +9,9 @@ import * as messages from '../migrations/004_messages';
 import * as schedule from '../migrations/005_schedule';
 import * as receipts from '../migrations/006_receipts';
 import * as proposals from '../migrations/007_proposals';
+import * as billing from '../migrations/008_billing';
+import * as payroll from '../migrations/009_payroll';
+import * as plans from '../migrations/010_plans';
 
 type NamedMigration = [name: string, migration: Pick<Knex.Migration, 'up'>];
 
@@ -21,6 +24,9 @@ const MIGRATIONS: NamedMigration[] = [
   ['005_schedule', schedule],
   ['006_receipts', receipts],
   ['007_proposals', proposals],
+  ['008_billing', billing],
+  ['009_payroll', payroll],
+  ['010_plans', plans],
 ];
 
 const migrationSource: Knex.MigrationSource<NamedMigration> = {

@@ -1,6 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import type { NavigationState, NavigatorScreenParams, ParamListBase } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  type NavigationState,
+  type NavigatorScreenParams,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { BottomTabBar } from '../components/navigation/BottomTabBar';
@@ -49,9 +54,11 @@ function MainNavigator({ homeSection, sections, stackScreens }: MainNavigatorPro
   );
 }
 
-function getActiveSection(drawerState: NavigationState): string | undefined {
-  const tabState = drawerState.routes[0]?.state?.routes[0]?.state;
-  return tabState?.routes[tabState.index ?? 0]?.name;
+/** A stack screen belongs to the section that its path starts with. */
+function getActiveSection(drawerState: NavigationState, stackScreens: StackRoute[]): string | undefined {
+  const routeName = findFocusedRoute(drawerState)?.name;
+  if (routeName === 'Main' || routeName === 'Sections') return undefined;
+  return stackScreens.find(({ name }) => name === routeName)?.path.split('/')[0] ?? routeName;
 }
 
 /** A drawer around one stack, whose first screen holds the sections. Only the user's role's screens exist. */
@@ -84,7 +91,7 @@ export function SignedInNavigator({ routes }: { routes: FeatureRoutes[] }): Reac
           <DrawerMenu
             navigation={navigation}
             availableSections={sections.map(({ name }) => name)}
-            activeSection={getActiveSection(state) ?? homeSection}
+            activeSection={getActiveSection(state, stackScreens) ?? homeSection}
           />
         )}
         screenOptions={{

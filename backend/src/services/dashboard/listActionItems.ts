@@ -1,7 +1,9 @@
 import type { ActionItem } from '@finish-tally/core/schemas/dashboard';
 import type { Knex } from 'knex';
 import type { Actor } from '../auth/Actor';
+import { listInvoiceActionItems } from '../invoices/listInvoiceActionItems';
 import { listFailedMailItems } from '../mail/mailDeliveries';
+import { listReceiptActionItems } from '../receipts/listReceiptActionItems';
 import { listCorrectionItems, listEarlierHoursItems, listMissingRateItems, listShiftItems } from './timeActionItems';
 
 /** In the order that the dashboard shows them. */
@@ -10,6 +12,8 @@ const ACTION_ITEM_SOURCES = [
   listCorrectionItems,
   listMissingRateItems,
   listEarlierHoursItems,
+  listReceiptActionItems,
+  listInvoiceActionItems,
   listFailedMailItems,
 ];
 

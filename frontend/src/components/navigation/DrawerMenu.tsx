@@ -39,7 +39,7 @@ export function DrawerMenu({ navigation, availableSections, activeSection }: Dra
       <Row style={styles.brand}>
         <Logo size={36} />
         <Column fill gap={0}>
-          <AppText variant="figure" color="onHeader">
+          <AppText role="heading" aria-level={2} variant="figure" color="onHeader">
             Finish Tally
           </AppText>
           <AppText variant="caption" color="onHeader" numberOfLines={1}>

@@ -39,7 +39,7 @@ export function createQueryCache(storage: KeyValueStorage, userId: string): Quer
   const queryClient = new QueryClient({
     defaultOptions: {
       // The device's connectivity can be wrong, so a request is always tried, and `synchronize` repeats it.
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: MAX_AGE_MS },
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: Infinity },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

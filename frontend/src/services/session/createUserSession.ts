@@ -7,6 +7,8 @@ import type { AppServices } from '../AppServices';
 import { ClockService } from '../clock/ClockService';
 import type { KeyValueStorage, Unsubscribe } from '../deviceInterfaces';
 import { logFailure } from '../logFailure';
+import { NotificationService } from '../notifications/NotificationService';
+import { ReceiptService } from '../receipts/ReceiptService';
 import { createQueryCache, type QueryCache } from './createQueryCache';
 import type { SessionScope, SessionService } from './SessionScope';
 import { watchSyncTriggers } from './watchSyncTriggers';
@@ -17,6 +19,8 @@ export interface UserSession extends SessionService {
   /** False when the device reports no connection, or the server did not answer the latest request. */
   connectionStore: StoreApi<{ isOnline: boolean }>;
   clock: ClockService;
+  receipts: ReceiptService;
+  notifications: NotificationService;
   /** Removes what the server can send again. The queues stay for the user's next session. */
   removeCaches: () => Promise<void>;
 }
@@ -67,7 +71,9 @@ export function createUserSession(
     queryClient,
   };
   const clock = new ClockService(scope, () => connectionStore.getState().isOnline);
-  const sessionServices: SessionService[] = [queryCache, clock];
+  const receipts = new ReceiptService(scope);
+  const notifications = new NotificationService(scope, clock);
+  const sessionServices: SessionService[] = [queryCache, clock, receipts, notifications];
   let stopWatching: Unsubscribe | undefined;
 
   async function synchronizeServices(): Promise<void> {
@@ -83,6 +89,8 @@ export function createUserSession(
     queryClient,
     connectionStore,
     clock,
+    receipts,
+    notifications,
     async start() {
       await Promise.all(sessionServices.map((service) => service.start()));
       stopWatching = watchSyncTriggers(services, {

@@ -3,12 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResponsiveColumns } from '../../../components/layouts/ResponsiveColumns';
 import { Screen } from '../../../components/layouts/Screen';
+import { Column } from '../../../components/layouts/Stack';
 import { ContentList } from '../../../components/lists/ResponsiveList';
 import { Tabs } from '../../../components/navigation/Tabs';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { UnpricedNotice } from '../../../components/states/UnpricedNotice';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
 import { useProject } from '../../../hooks/useProject';
+import { useChangeOrdersTab } from '../changeOrders/useChangeOrdersTab';
+import { ProjectBillingCard } from '../invoices/ProjectBillingCard';
+import { useInvoicesTab } from '../invoices/useInvoicesTab';
+import { useReceiptsTab } from '../receipts/useReceiptsTab';
 import { ProjectCostCard } from './ProjectCostCard';
 import { ProjectHero } from './ProjectHero';
 import { useEntriesTab } from './useEntriesTab';
@@ -19,7 +24,9 @@ function ProjectDetail({ project, activeTab }: { project: Project; activeTab: st
   const navigation = useAppNavigation();
   const menuItems = useProjectMenu(project);
   const entriesTab = useEntriesTab({ project, activeTab });
-  const tabs = [entriesTab];
+  const costTabs = [entriesTab, useReceiptsTab({ project, activeTab })];
+  const contractTabs = [useChangeOrdersTab({ project, activeTab }), useInvoicesTab({ project, activeTab })];
+  const tabs = project.isBuiltIn ? costTabs : [...costTabs, ...contractTabs];
   const { name, action, content } = tabs.find((tab) => tab.name === activeTab) ?? entriesTab;
 
   const header = (
@@ -27,6 +34,9 @@ function ProjectDetail({ project, activeTab }: { project: Project; activeTab: st
       <UnpricedNotice unpricedMs={project.unpricedMs} />
       <ResponsiveColumns>
         <ProjectCostCard project={project} />
+        <Column>
+          <ProjectBillingCard project={project} />
+        </Column>
       </ResponsiveColumns>
       <Tabs
         label={t('common.project')}

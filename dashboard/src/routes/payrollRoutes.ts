@@ -1,3 +1,3 @@
 import type { FeatureRoutes } from '@finish-tally/frontend/src/navigation/routeTypes';
 
-export const WEB_ROUTES: FeatureRoutes[] = [];
+export const payrollRoutes: FeatureRoutes = { sections: [], stackScreens: [] };

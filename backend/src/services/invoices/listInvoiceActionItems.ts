@@ -1,0 +1,5 @@
+import type { ActionItem } from '@finish-tally/core/schemas/dashboard';
+
+export function listInvoiceActionItems(): Promise<ActionItem[]> {
+  return Promise.resolve([]);
+}

@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '@finish-tally/frontend/src/navigation/routeTypes';
+
+export const payApplicationRoutes: FeatureRoutes = { sections: [], stackScreens: [] };

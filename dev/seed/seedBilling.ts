@@ -1,0 +1,5 @@
+import type { SeedContext } from './SeedContext';
+
+export function seedBilling(_context: SeedContext): Promise<void> {
+  return Promise.resolve();
+}

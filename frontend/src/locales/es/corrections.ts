@@ -1,0 +1,3 @@
+import type { corrections as english } from '../en/corrections';
+
+export const corrections: typeof english = { errors: {} };

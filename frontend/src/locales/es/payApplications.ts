@@ -1,0 +1,3 @@
+import type { payApplications as english } from '../en/payApplications';
+
+export const payApplications: typeof english = { errors: {} };
