@@ -7,6 +7,7 @@ import { handleErrors, rejectUnknownRoute } from './middleware/errorHandler';
 import { logRequests } from './middleware/requestLog';
 import { disableCaching, setSecurityHeaders } from './middleware/responseHeaders';
 import { createClientPageRouter } from './website/clientPage/clientPageRouter';
+import { createStaticFilesRouter } from './website/staticFilesRouter';
 import { createWebDashboardRouter } from './website/webDashboardRouter';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -16,7 +17,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set('etag', false);
 
   app.use(logRequests(logger), setSecurityHeaders(settings), compression());
-  app.use(createWebDashboardRouter());
+  app.use(createStaticFilesRouter(), createWebDashboardRouter());
   app.use(disableCaching, loadSession(dependencies));
   app.use(createApiRouter(dependencies));
   app.use(createClientPageRouter(dependencies));

@@ -10,6 +10,7 @@ const RATE_LIMITS = {
   signInByAddress: { points: 300, duration: 15 * 60 },
   signInByEmailAndAddress: { points: 10, duration: 15 * 60 },
   signInByEmail: { points: 100, duration: 60 * 60 },
+  publicDocumentByAddress: { points: 300, duration: 15 * 60 },
 };
 type RateLimitName = keyof typeof RATE_LIMITS;
 
