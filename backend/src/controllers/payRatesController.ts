@@ -4,7 +4,13 @@ import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { requireOffice } from '../middleware/roles';
-import { createPayRate, deletePayRate, getPayRateHistory, updatePayRate } from '../services/payRates/payRates';
+import {
+  createPayRate,
+  deletePayRate,
+  getPayRate,
+  getPayRateHistory,
+  updatePayRate,
+} from '../services/payRates/payRates';
 import { previewPayRateChange } from '../services/payRates/previewPayRateChange';
 
 export function createPayRatesRouter({ database }: Dependencies): Router {
@@ -24,6 +30,11 @@ export function createPayRatesRouter({ database }: Dependencies): Router {
   router.post('/users/:id/pay-rates/preview', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     response.json(await previewPayRateChange(database, getActor(request), id, payRateChangeSchema.parse(request.body)));
+  });
+
+  router.get('/pay-rates/:id', requireOffice, async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(await getPayRate(database, getActor(request), id));
   });
 
   router.patch('/pay-rates/:id', requireOffice, async (request, response) => {

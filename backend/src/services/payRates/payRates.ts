@@ -27,7 +27,7 @@ export async function getPayRateHistory(database: Knex, actor: Actor, userId: st
   return { ...toSinglePage(rates), firstUnpricedDate: firstUnpricedCost?.date ?? null };
 }
 
-async function getPayRate(database: Knex, { companyId }: Actor, id: string): Promise<PayRate> {
+export async function getPayRate(database: Knex, { companyId }: Actor, id: string): Promise<PayRate> {
   const rate = await database('payRates')
     .where({ companyId, id })
     .first(...PAY_RATE_COLUMNS);

@@ -1,19 +1,83 @@
-import type { ReactElement } from 'react';
+import { addDays, type LocalDate } from '@finish-tally/core/calendar';
+import { dateSchema } from '@finish-tally/core/schemas/fields';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Command } from '../../../components/basics/Button';
 import { Screen } from '../../../components/layouts/Screen';
+import { ResponsiveList } from '../../../components/lists/ResponsiveList';
 import { SyncBadge } from '../../../components/states/SyncBadge';
+import { UnpricedNotice } from '../../../components/states/UnpricedNotice';
 import { useSession } from '../../../contexts/SessionContext';
-import { useRouteParams } from '../../../hooks/useAppNavigation';
+import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
 import { useUsers } from '../../../hooks/useOptions';
-import { TimeLogList } from './TimeLogList';
+import { useToday } from '../../../hooks/useTime';
+import { useCompanyWeek } from '../../../hooks/useWeekCosts';
+import { PendingCorrectionRequests } from '../../corrections/PendingCorrectionRequests';
+import { usePendingCorrectionRequests } from '../../corrections/useCorrectionRequests';
+import { useRequestCorrectionCommand } from '../../corrections/useRequestCorrectionCommand';
+import { DayCard } from './DayCard';
+import { RejectedEntries } from './RejectedEntries';
+import { useTimeLogWeek } from './useTimeLogWeek';
+import { WeekSummary } from './WeekSummary';
+
+interface TimeLogScreenProps {
+  title: string;
+  userId: string;
+  initialDate?: string;
+}
+
+function TimeLogScreen({ title, userId, initialDate }: TimeLogScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { user, isOffice } = useSession();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [chosenDate, setChosenDate] = useState<LocalDate | undefined>(dateSchema.safeParse(initialDate).data);
+  const date = chosenDate ?? today;
+  const week = useCompanyWeek(date);
+  const query = useTimeLogWeek(userId, week);
+  const pendingRequests = usePendingCorrectionRequests(userId);
+  const isOwnLog = userId === user.id;
+
+  const requestCommand = useRequestCorrectionCommand();
+  const addCommand: Command = {
+    label: t('timeLog.addHours'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('NewTimeEntry', { userId, date }),
+  };
+
+  const header = (
+    <>
+      <WeekSummary
+        week={week}
+        totals={query.data?.totals}
+        onStep={(direction) => setChosenDate(addDays(week.from, 7 * direction))}
+      />
+      <UnpricedNotice unpricedMs={query.data?.totals.unpricedMs ?? 0} />
+      {isOwnLog && <RejectedEntries />}
+      <PendingCorrectionRequests requests={pendingRequests} />
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      isNarrow
+      accessory={isOwnLog && <SyncBadge />}
+      action={isOffice ? addCommand : requestCommand}
+    >
+      <ResponsiveList
+        query={query}
+        header={header}
+        hasCards
+        renderItem={(day) => <DayCard day={day} isToday={day.id === today} />}
+        emptyState={{ icon: 'history', title: t('timeLog.emptyTitle'), message: t('timeLog.emptyMessage') }}
+      />
+    </Screen>
+  );
+}
 
 export function OwnTimeLogScreen(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Screen title={t('sections.time-log')} isNarrow accessory={<SyncBadge />}>
-      <TimeLogList userId={useSession().user.id} />
-    </Screen>
-  );
+  return <TimeLogScreen title={t('sections.time-log')} userId={useSession().user.id} />;
 }
 
 /** One person's time log, as the office sees it. */
@@ -22,8 +86,11 @@ export function UserTimeLogScreen(): ReactElement {
   const { userId, date } = useRouteParams<'UserTimeLog'>();
   const user = useUsers().data?.items.find(({ id }) => id === userId);
   return (
-    <Screen title={user?.name ?? t('sections.time-log')} isNarrow>
-      <TimeLogList key={`${userId} ${date}`} userId={userId} initialDate={date} />
-    </Screen>
+    <TimeLogScreen
+      key={`${userId} ${date}`}
+      title={user?.name ?? t('crew.timeLog')}
+      userId={userId}
+      initialDate={date}
+    />
   );
 }

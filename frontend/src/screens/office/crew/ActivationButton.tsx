@@ -1,0 +1,36 @@
+import { userSchema, type User } from '@finish-tally/core/schemas/user';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/basics/Button';
+import { useSession } from '../../../contexts/SessionContext';
+import { useAction } from '../../../hooks/useAction';
+
+/** Deactivates an active user, and reactivates any other. */
+export function ActivationButton({ user: { id, name, active } }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const { api, isReadOnly } = useSession();
+  const deactivation = useAction(() => api.delete(`/users/${id}`), {
+    confirmation: {
+      title: t('crew.deactivateTitle', { name }),
+      message: t('crew.deactivateMessage'),
+      confirmLabel: t('crew.deactivate'),
+      isDestructive: true,
+    },
+    successMessage: t('crew.wasDeactivated', { name }),
+  });
+  const reactivation = useAction(() => api.post(`/users/${id}/reactivate`, userSchema), {
+    successMessage: t('crew.wasReactivated', { name }),
+  });
+
+  const action = active ? deactivation : reactivation;
+  return (
+    <Button
+      variant={active ? 'destructive' : 'tonal'}
+      icon={active ? 'account-off-outline' : 'account-check-outline'}
+      label={t(active ? 'crew.deactivate' : 'crew.reactivate')}
+      disabled={isReadOnly}
+      isLoading={action.isPending}
+      onPress={action.run}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { formatMoney } from '@finish-tally/core/formatting';
+import type { Page } from '@finish-tally/core/schemas/page';
+import type { User } from '@finish-tally/core/schemas/user';
+import { sortBy } from 'es-toolkit/array';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/basics/AppText';
+import { Avatar } from '../../../components/basics/Avatar';
+import type { Command } from '../../../components/basics/Button';
+import { Row } from '../../../components/layouts/Stack';
+import { ChoiceChips } from '../../../components/lists/ChoiceChips';
+import { ListRow } from '../../../components/lists/ListRow';
+import { ListToolbar } from '../../../components/lists/ListToolbar';
+import { ResponsiveList } from '../../../components/lists/ResponsiveList';
+import type { TableColumn } from '../../../components/lists/Table';
+import type { EmptyStateProps } from '../../../components/states/EmptyState';
+import type { QueryState } from '../../../hooks/useApiQuery';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { CREW_GROUPS, filterCrewGroup, type CrewGroup } from './crewGroups';
+import { UserStatusPill } from './UserStatusPill';
+
+function useCrewColumns(getRateText: (user: User) => string | undefined): TableColumn<User>[] {
+  const { t } = useTranslation();
+  return [
+    {
+      title: t('common.name'),
+      flex: 2,
+      renderCell: ({ name }) => (
+        <Row style={styles.nameCell}>
+          <Avatar name={name} />
+          <AppText variant="strong" style={styles.name}>
+            {name}
+          </AppText>
+        </Row>
+      ),
+    },
+    { title: t('common.email'), flex: 2, renderCell: ({ email }) => email },
+    { title: t('common.status'), renderCell: (user) => <UserStatusPill user={user} /> },
+    { title: t('payRates.payRate'), align: 'right', isStrong: true, renderCell: (user) => getRateText(user) ?? '—' },
+  ];
+}
+
+interface CrewListProps {
+  query: QueryState<Page<User>>;
+  inviteCommand: Command;
+}
+
+export function CrewList({ query, inviteCommand }: CrewListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [group, setGroup] = useState<CrewGroup>('workers');
+  const users = query.data?.items;
+
+  function getRateText({ hourlyRateCents, role, active }: User): string | undefined {
+    if (hourlyRateCents !== null) return t('payRates.perHour', { rate: formatMoney(hourlyRateCents) });
+    return role === 'worker' && active ? t('common.rateNeeded') : undefined;
+  }
+
+  function renderUser(user: User, onPress?: () => void): ReactElement {
+    const isJoinedWorker = user.role === 'worker' && user.hasPassword;
+    return (
+      <ListRow
+        leading={<Avatar name={user.name} />}
+        title={user.name}
+        pills={!isJoinedWorker && <UserStatusPill user={user} />}
+        value={getRateText(user)}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const groupOptions = CREW_GROUPS.map((value) => ({
+    value,
+    label: `${t(`crew.groups.${value}`)} ${users ? filterCrewGroup(users, value).length : ''}`,
+  }));
+  const emptyState: EmptyStateProps =
+    group === 'deactivated'
+      ? { icon: 'account-off-outline', title: t('crew.noDeactivatedTitle'), message: t('crew.noDeactivatedMessage') }
+      : {
+          icon: 'account-group-outline',
+          title: t('crew.emptyTitle'),
+          message: t('crew.emptyMessage'),
+          action: inviteCommand,
+        };
+  return (
+    <ResponsiveList
+      query={{ ...query, data: users && { items: sortBy(filterCrewGroup(users, group), ['hasPassword']) } }}
+      header={
+        <ListToolbar>
+          <ChoiceChips label={t('sections.crew')} options={groupOptions} value={group} onChange={setGroup} />
+        </ListToolbar>
+      }
+      renderItem={renderUser}
+      columns={useCrewColumns(getRateText)}
+      onPressItem={({ id }) => navigation.navigate('User', { userId: id })}
+      emptyState={emptyState}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ nameCell: { maxWidth: '100%' }, name: { flexShrink: 1 } });
