@@ -48,6 +48,11 @@ describe('an independent store', () => {
       'below a survey offer': ['Tell us how we did', 'for a chance to win', 'RIVERSIDE LUMBER'],
       'above a slogan': ['RIVERSIDE LUMBER', 'Quality Since 1952'],
       'on two lines': ['RIVERSIDE', 'LUMBER'],
+      'from the plain print below its logo': [
+        { text: 'RIVER SIDE LUMBER', fontSize: 90 },
+        'BUILT TO LAST',
+        'RIVERSIDE LUMBER',
+      ],
       'in a greeting': ['** Welcome to RIVERSIDE LUMBER **'],
       'before a store number': ['RIVERSIDE LUMBER #12'],
       "beside an invoice's title": ['RIVERSIDE LUMBER INVOICE'],

@@ -8,7 +8,7 @@ const MAX_HEADER_LINE_COUNT = 12;
 const MIN_NAME_CONFIDENCE = 0.75;
 const MAX_RELATIVE_FONT_SIZE = 2;
 const SCORE_WEIGHTS = {
-  confidence: 4,
+  confidence: 8,
   businessWord: 1,
   generic: -1.5,
   repetition: 0.5,
@@ -79,6 +79,11 @@ export function findHeaderName(lines: TextLine[]): string | null {
   // Below an illegible logo, the store's website still names it. An email address may name only its provider.
   if (!bestLine)
     return header.map(({ text }) => (text.includes('@') ? undefined : parseDomainName(text))).find(isNotNil) ?? null;
+
+  // A logo is often repeated in plain print, which gives the whole name on one line.
+  const bestName = normalizeName(cleanName(bestLine.text));
+  const [, repeatedLine] = possibleLines.filter(({ text }) => normalizeName(text).includes(bestName));
+  if (repeatedLine) return cleanName(repeatedLine.text);
 
   const previousLine = header[header.indexOf(bestLine) - 1];
   const nextLine = header[header.indexOf(bestLine) + 1];

@@ -1,17 +1,19 @@
 const STREET_TYPE =
   /^\d{1,6}.*(\b(ST|AVE?|RD|DR|LN|LANE|PIKE|CT)\b|STREET|AVENUE|BLVD|ROAD|HWY|WAY\b|PKWY|TPKE|PLAZA)/i;
-const STREET_NUMBER = /^\d{4,6} ?[A-Z]|^\d{2,3} [NSEW]\b|^(NO|LOT)\W*[A-Z]?\d|\bP\.? ?O\.? BOX|\bSUITE\b/i;
+const STREET_NUMBER = /^\d{4,6} ?[A-Z]|^\d{2,3} [NSEW]\b|^((NO|LOT)\W*)+[A-Z]{0,2}\d|\bP\.? ?O\.? BOX|\bSUITE\b/i;
 const CITY_AND_STATE = /[A-Za-z]{3}[ ,.]+[A-Z0]{2}[ ,.]*\d{5}\b|, ?[A-Z]{2}\.?( \d|$)/;
 const PHONE_NUMBER = /\d{3}\W{1,3}\d{3}\W{1,3}\d{4}|^(TEL|PH|PHONE|FAX)\b/i;
-const WEB_ADDRESS = /WWW|HTTP|@|\.(COM|NET)\b/i;
+const WEB_ADDRESS = /WWW|HTTP|@|\.(COM|NET)\b|\w\.\w{6,}\.\w/i;
 
 const FORM_TEXT =
   /\b(RECEIPT|INVOICE|ORDER|CHECK|TICKET|TABLE|GUESTS?|SERVER|CASHIER|MANAGER|CUSTOMER|COPY|REPRINT|DUPLICATE|DATE|PAGE|QTY|REG|GST|DINE IN|TAKE OUT|TO GO|CREDIT MEMO)\b|^\W*(SALE|RETURN|REFUND|STORE|WELCOME( TO)?)\W*$/i;
 const PROMOTION = /\b(THANKS?|YOU|YOUR|OUR|US|WE|PLEASE|WIN|VISIT|HOURS|OPEN)\b|SURVEY|CHANCE|FEEDBACK/i;
 const SENTENCE = /\b[a-z]+ [a-z]+\b.* [a-z]+\b/;
 
-const BUSINESS_TYPE =
-  /\b(PAINTS?|LUMBER|HARDWARE|DRYWALL|GYPSUM|MILLWORK|SUPPLY|SUPPLIES|MATERIALS|TOOLS?|RENTALS?|DECORATING|CENTER|SHOP|MARKET|MART|TRADING|ENTERPRISES?|FOODS?|RESTAURANTS?|CAFE|GRILL|KITCHEN|BAR)\b/i;
+const SUPPLIER_TYPE =
+  /\b(PAINTS?|LUMBER|PLYWOOD|HARDWOODS?|HARDWARE|DRYWALL|GYPSUM|MILLWORK|FLOORING|SUPPLY|SUPPLIES|MATERIALS)\b/i;
+const STORE_TYPE = /\b(TOOLS?|RENTALS?|DECORATING|CENTER|SHOP|OUTLET|(SUPER)?MARKET|MART|TRADING|ENTERPRISES?)\b/i;
+const RESTAURANT_TYPE = /\b(FOODS?|RESTAURANTS?|CAFE|GRILL|KITCHEN|BAR|BAKERY|DELI|DINER)\b/i;
 const LEGAL_FORM = /\b(INC|LLC|LTD|CORP|COMPANY|SDN|BHD)\b|(?<!,) CO\.?$/i;
 
 export function isAddress(text: string): boolean {
@@ -32,7 +34,7 @@ export function countDistinctiveWords(text: string): number {
 }
 
 export function hasBusinessWord(text: string): boolean {
-  return BUSINESS_TYPE.test(text) || LEGAL_FORM.test(text);
+  return [SUPPLIER_TYPE, STORE_TYPE, RESTAURANT_TYPE, LEGAL_FORM].some((pattern) => pattern.test(text));
 }
 
 /** Receipt fonts draw "0" like "O", and "1" like "I", "i" and "l". */

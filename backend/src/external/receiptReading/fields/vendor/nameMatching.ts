@@ -20,18 +20,19 @@ export function normalizeName(name: string): string {
 
 /** A short first word must be exact, or "Acme Hardware" and "Wallace Hardware" would match "Ace Hardware". */
 function hasFirstWord(text: string, name: string): boolean {
-  const shortFirstWord = /^(?!THE )[\w&]{1,3}(?= )/i.exec(name)?.[0];
+  const shortFirstWord = /^(?!THE )[\w&]{1,3}(?=[ '])/i.exec(name)?.[0];
   return !shortFirstWord || new RegExp(`\\b${shortFirstWord.replace('&', ' ?& ?')}`, 'i').test(text);
 }
 
 function isWithinErrorRate(text: string, name: string, charactersPerError: number): boolean {
   const pattern = normalizeName(name);
-  return pattern !== '' && calculateEditDistance(pattern, normalizeName(text)) <= pattern.length / charactersPerError;
+  const errorCount = calculateEditDistance(pattern, normalizeName(text));
+  return pattern !== '' && errorCount <= pattern.length / charactersPerError && hasFirstWord(text, name);
 }
 
 /** True when `text` is `name` and nothing else, apart from OCR errors. */
 export function isSameName(text: string, name: string): boolean {
-  return isWithinErrorRate(text, name, CHARACTERS_PER_ERROR) && hasFirstWord(text, name);
+  return isWithinErrorRate(text, name, CHARACTERS_PER_ERROR);
 }
 
 /** Like `isSameName`, with the many more errors that OCR makes in a logo's lettering. */
