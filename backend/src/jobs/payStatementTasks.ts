@@ -1,6 +1,10 @@
 import type { TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
+import { buildPayStatementMail } from '../services/payStatements/payStatementMessages';
+import { createDocumentMailTask } from './mailTasks';
 
-export function createPayStatementTasks(_dependencies: Dependencies): TaskList {
-  return {};
+export function createPayStatementTasks(dependencies: Dependencies): TaskList {
+  return {
+    sendPayStatement: createDocumentMailTask(dependencies, (delivery) => buildPayStatementMail(dependencies, delivery)),
+  };
 }

@@ -1,0 +1,83 @@
+import { listDates, type LocalDate } from '@finish-tally/core/calendar';
+import { sumLaborCosts } from '@finish-tally/core/pricing/laborTotals';
+import {
+  TIMESHEET_FLAGS,
+  type Timesheet,
+  type TimesheetDay,
+  type TimesheetFlag,
+  type TimesheetQuery,
+} from '@finish-tally/core/schemas/timesheet';
+import { groupBy, orderBy, sumBy } from 'es-toolkit';
+import type { Knex } from 'knex';
+import type { Actor } from '../auth/Actor';
+import { priceOpenEntries } from '../laborCosts/priceOpenEntries';
+import { getFilterConditions, sumPeriodCosts, type DailyCost } from './periodCosts';
+import { countFlags, type FlagCount } from './timesheetFlags';
+
+function buildDays(dates: LocalDate[], costs: DailyCost[] = [], flagCounts: FlagCount[] = []): TimesheetDay[] {
+  const costsByDate = groupBy(costs, ({ date }) => date);
+  const flagsByDate = groupBy(flagCounts, ({ date }) => date);
+  return dates.map((date) => {
+    const { durationMs, unpricedMs } = sumLaborCosts(costsByDate[date] ?? []);
+    const flags = new Set(flagsByDate[date]?.map(({ flag }) => flag));
+    if (unpricedMs > 0) flags.add('rateNeeded');
+    return { date, durationMs, flags: TIMESHEET_FLAGS.filter((flag) => flags.has(flag)) };
+  });
+}
+
+async function sumByProject(database: Knex, costs: DailyCost[]): Promise<Timesheet['projects']> {
+  const costsByProject = groupBy(costs, ({ projectId }) => projectId);
+  const projects = await database('projects').whereIn('id', Object.keys(costsByProject)).select('id', 'name');
+  const totals = projects.map((project) => ({
+    ...project,
+    durationMs: sumLaborCosts(costsByProject[project.id] ?? []).durationMs,
+  }));
+  return orderBy(totals, ['durationMs', 'name'], ['desc', 'asc']);
+}
+
+/** Has a row for everyone with time or a flag in the period and, without a project filter, for each active worker. */
+export async function getTimesheet(
+  database: Knex,
+  actor: Actor,
+  query: TimesheetQuery,
+  openCosts: DailyCost[] = [],
+): Promise<Timesheet> {
+  const { companyId } = actor;
+  const storedCosts = await sumPeriodCosts(database, companyId, query, ['userId', 'projectId', 'date']);
+  const costs = [...storedCosts, ...openCosts];
+  const flagCounts = await countFlags(database, actor, query);
+  const users = await database('users')
+    .where({ companyId, ...(query.userId && { id: query.userId }) })
+    .orderByRaw('lower(name)');
+
+  const dates = listDates(query);
+  const costsByUser = groupBy(costs, ({ userId }) => userId);
+  const flagsByUser = groupBy(flagCounts, ({ userId }) => userId);
+  const sumFlag = (name: TimesheetFlag): number => sumBy(flagCounts, ({ flag, count }) => (flag === name ? count : 0));
+  const listedUsers = users.filter(
+    ({ id, role, active }) =>
+      id in costsByUser || id in flagsByUser || (active && role === 'worker' && !query.projectId),
+  );
+
+  return {
+    rows: listedUsers.map(({ id, name, active }) => ({
+      userId: id,
+      userName: name,
+      active,
+      days: buildDays(dates, costsByUser[id], flagsByUser[id]),
+      ...sumLaborCosts(costsByUser[id] ?? []),
+    })),
+    totals: sumLaborCosts(costs),
+    dayTotals: buildDays(dates, costs).map(({ date, durationMs }) => ({ date, durationMs })),
+    projects: await sumByProject(database, costs),
+    pendingRequestCount: sumFlag('pendingRequest'),
+    needsReviewCount: sumFlag('needsReview'),
+  };
+}
+
+/** Counts open entries up to now. */
+export async function getLiveTimesheet(database: Knex, actor: Actor, query: TimesheetQuery): Promise<Timesheet> {
+  const openCosts = await priceOpenEntries(database, actor, getFilterConditions(query));
+  const periodCosts = openCosts.filter(({ date }) => date >= query.from && date <= query.to);
+  return getTimesheet(database, actor, query, periodCosts);
+}

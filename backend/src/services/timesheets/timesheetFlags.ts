@@ -1,0 +1,44 @@
+import { MAX_SHIFT_MS } from '@finish-tally/core/clockLimits';
+import type { TimesheetFlag, TimesheetQuery } from '@finish-tally/core/schemas/timesheet';
+import type { Knex } from 'knex';
+import type { Actor } from '../auth/Actor';
+import { getPeriodBounds } from '../payStatements/PayScope';
+import { getFilterConditions } from './periodCosts';
+
+/** `count` entries or requests have `flag` on the worker's clock-in `date`. */
+export interface FlagCount {
+  userId: string;
+  date: string;
+  flag: TimesheetFlag;
+  count: number;
+}
+
+/** The parameter is the clock-in before which an open entry is overdue. `noLocation` is `isMissingLocation`. */
+const ENTRY_FLAGS_JOIN = `
+  join lateral (values
+    ('open', clock_out is null),
+    ('needsReview', needs_review or (clock_out is null and clock_in < ?)),
+    ('edited', is_edited),
+    ('noLocation', source <> 'office' and not is_paid_break and in_lat is null)
+  ) flags (flag, is_set) on is_set`;
+
+export async function countFlags(database: Knex, actor: Actor, query: TimesheetQuery): Promise<FlagCount[]> {
+  const { timeZone } = actor.company;
+  const { start, end } = getPeriodBounds(query, timeZone);
+  const countByDay = (table: string): Knex.QueryBuilder =>
+    database(table)
+      .where({ companyId: actor.companyId, ...getFilterConditions(query) })
+      .where('clockIn', '>=', start)
+      .where('clockIn', '<', end)
+      .groupBy('userId', 'date', 'flag')
+      .select('userId', database.raw('(clock_in at time zone ?)::date as date, count(*)', [timeZone]));
+
+  const entryFlags = await countByDay('timeEntries')
+    .joinRaw(ENTRY_FLAGS_JOIN, [new Date(actor.now.getTime() - MAX_SHIFT_MS)])
+    .whereNull('deletedAt')
+    .select<FlagCount[]>('flag');
+  const requestFlags = await countByDay('correctionRequests')
+    .where('status', 'pending')
+    .select<FlagCount[]>(database.raw("'pendingRequest' as flag"));
+  return [...entryFlags, ...requestFlags];
+}
