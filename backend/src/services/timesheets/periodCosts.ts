@@ -3,7 +3,8 @@ import type { TimesheetFilter, TimesheetQuery } from '@finish-tally/core/schemas
 import type { Knex } from 'knex';
 import type { LaborCostRow } from '../../models/laborCost';
 
-export type DailyCost = SummableCost & Pick<LaborCostRow, 'userId' | 'projectId' | 'date'>;
+type CostSum<Key extends keyof LaborCostRow> = SummableCost & Pick<LaborCostRow, Key>;
+export type DailyCost = CostSum<'userId' | 'projectId' | 'date'>;
 
 /** Returns the `where` conditions of the filters that are set. */
 export function getFilterConditions({ userId, projectId }: TimesheetFilter): TimesheetFilter {
@@ -22,10 +23,11 @@ export function sumPeriodCosts<Key extends keyof LaborCostRow>(
   companyId: string,
   query: TimesheetQuery,
   keys: Key[],
-): Promise<(SummableCost & Pick<LaborCostRow, Key>)[]> {
+): Promise<CostSum<Key>[]> {
   return queryPeriodCosts(database, companyId, query)
     .groupBy(keys)
     .groupByRaw('cost_cents is null')
     .sum({ regularMs: 'regularMs', overtimeMs: 'overtimeMs', doubleTimeMs: 'doubleTimeMs', costCents: 'costCents' })
-    .select<(SummableCost & Pick<LaborCostRow, Key>)[]>(keys);
+    .select(keys)
+    .then((rows: CostSum<Key>[]) => rows);
 }
