@@ -6,7 +6,7 @@ rmSync('dist', { recursive: true, force: true });
 
 await build({
   // Each top-level command and each child-process module is an entry point.
-  entryPoints: ['src/main.ts', 'src/workers/*Worker.ts'],
+  entryPoints: ['src/main.ts', 'src/setPlanStatus.ts', 'src/workers/*Worker.ts'],
   outbase: 'src',
   outdir: 'dist',
   bundle: true,

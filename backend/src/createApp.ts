@@ -7,6 +7,8 @@ import { handleErrors, rejectUnknownRoute } from './middleware/errorHandler';
 import { logRequests } from './middleware/requestLog';
 import { disableCaching, setSecurityHeaders } from './middleware/responseHeaders';
 import { createClientPageRouter } from './website/clientPage/clientPageRouter';
+import { createWebsiteRouter } from './website/createWebsiteRouter';
+import { sendErrorPage } from './website/sendErrorPage';
 import { createStaticFilesRouter } from './website/staticFilesRouter';
 import { createWebDashboardRouter } from './website/webDashboardRouter';
 
@@ -20,7 +22,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createStaticFilesRouter(), createWebDashboardRouter());
   app.use(disableCaching, loadSession(dependencies));
   app.use(createApiRouter(dependencies));
-  app.use(createClientPageRouter(dependencies));
-  app.use(rejectUnknownRoute, handleErrors(logger));
+  app.use(createClientPageRouter(dependencies), createWebsiteRouter(dependencies));
+  app.use(rejectUnknownRoute, handleErrors(logger, sendErrorPage));
   return app;
 }

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import { once as callOnce } from 'es-toolkit';
 import { checkConnection } from './database/checkConnection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { closeDependencies, type Dependencies } from './dependencies';
 import { startJobRunner } from './jobs/startJobRunner';
+import { SettingsError, type Settings } from './settings';
 import { startSocketServer } from './socket/startSocketServer';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
@@ -16,16 +18,34 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+async function prepareMediaDirectory({ mediaDirectory }: Settings): Promise<void> {
+  try {
+    await mkdir(mediaDirectory, { recursive: true });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    throw new SettingsError(`Cannot write to MEDIA_DIRECTORY (${mediaDirectory}). ${String(error)}`);
+  }
+}
+
+async function startListening(httpServer: Server, { port, listenHost }: Settings): Promise<void> {
+  try {
+    await once(httpServer.listen(port, listenHost), 'listening');
+  } catch (error) {
+    throw new SettingsError(`Cannot listen on PORT ${port}, LISTEN_HOST ${listenHost ?? 'unset'}. ${String(error)}`);
+  }
+}
+
 /** Applies pending migrations, then serves HTTP and WebSocket requests and runs background jobs. */
 export async function startServer(dependencies: Dependencies, app: RequestListener): Promise<RunningServer> {
   const { database, settings, logger } = dependencies;
+  await prepareMediaDirectory(settings);
   await checkConnection(database, settings.databaseUrl);
   await migrateDatabase(dependencies);
 
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const socketServer = await startSocketServer(dependencies, httpServer);
   const jobRunner = await startJobRunner(dependencies);
-  await once(httpServer.listen(settings.port), 'listening');
+  await startListening(httpServer, settings);
   logger.info({ port: settings.port }, 'Server is listening');
 
   async function stopServer(): Promise<void> {

@@ -15,6 +15,13 @@ export function isReadRequest(request: Request): boolean {
   return request.method === 'GET' || request.method === 'HEAD';
 }
 
+/** The CSRF check, for each write that uses or sets the session cookie. */
+export function assertSameOrigin(request: Request, publicUrl: string): void {
+  if (!isSameOrigin(request, publicUrl)) {
+    throw new ForbiddenError('origin_mismatch', `The Origin of a browser write must be PUBLIC_URL (${publicUrl})`);
+  }
+}
+
 /** Sets `request.session` from a valid bearer token or session cookie. Each route then states the roles that it admits. */
 export function loadSession({ database, settings, getNow }: Dependencies): RequestHandler {
   return async (request, _response, next) => {
@@ -22,9 +29,7 @@ export function loadSession({ database, settings, getNow }: Dependencies): Reque
     const token = bearerToken ?? readSessionCookie(request);
     if (!token) return next();
 
-    if (!bearerToken && !isReadRequest(request) && !isSameOrigin(request, settings.publicUrl)) {
-      throw new ForbiddenError('origin_mismatch', 'A write with the session cookie must come from PUBLIC_URL');
-    }
+    if (!bearerToken && !isReadRequest(request)) assertSameOrigin(request, settings.publicUrl);
     const actor = await findActorByToken(database, token, getNow());
     if (actor) request.session = { actor, token };
     next();

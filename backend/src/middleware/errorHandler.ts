@@ -1,5 +1,5 @@
 import type { ErrorResponse } from '@finish-tally/core/schemas/apiError';
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { translateDatabaseError } from '../database/databaseErrors';
@@ -38,9 +38,13 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
   throw new ApiError(404, 'not_found', `No route matches this ${request.method} request`);
 };
 
-export function handleErrors(logger: Logger): ErrorRequestHandler {
+export type ErrorPageSender = (request: Request, response: Response, error: ApiError) => void;
+
+/** Answers a browser's navigation with a page, and every other client with JSON. */
+export function handleErrors(logger: Logger, sendErrorPage: ErrorPageSender): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const { status, code, message, details } = toApiError(error);
+    const apiError = toApiError(error);
+    const { status, code, message, details } = apiError;
     if (status >= 500) logger.error({ err: error, route: getRouteName(request) }, 'Request failed');
     if (response.headersSent) {
       // Breaking the connection keeps the client from taking a partial download for a whole one.
@@ -48,7 +52,13 @@ export function handleErrors(logger: Logger): ErrorRequestHandler {
       return;
     }
 
+    // A download that failed before its first byte has set these already.
+    response.removeHeader('Content-Type');
+    response.removeHeader('Content-Disposition');
+    response.status(status).set('Cache-Control', 'no-store');
     if (typeof details.retryAfterSeconds === 'number') response.set('Retry-After', String(details.retryAfterSeconds));
-    response.status(status).json({ error: { code, message, details } } satisfies ErrorResponse);
+
+    if (request.accepts('json', 'html') === 'html') sendErrorPage(request, response, apiError);
+    else response.json({ error: { code, message, details } } satisfies ErrorResponse);
   };
 }

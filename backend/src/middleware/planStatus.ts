@@ -23,6 +23,6 @@ export function assertPlanAllows(request: Request, actor: Actor): void {
   if (actor.company.planStatus !== 'lapsed' || isReadRequest(request)) return;
 
   const routeName = getRouteName(request);
-  if (ROUTES_OPEN_WHEN_LAPSED.has(routeName) || routeName.startsWith('POST /account')) return;
+  if (ROUTES_OPEN_WHEN_LAPSED.has(routeName) || routeName.startsWith('POST /account/')) return;
   throw new ForbiddenError('plan_lapsed', `${routeName} is refused while planStatus is lapsed`);
 }

@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
+import { isIPv6 } from 'node:net';
 import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
 import type { Knex } from 'knex';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../errors';
@@ -10,7 +12,13 @@ const RATE_LIMITS = {
   signInByAddress: { points: 300, duration: 15 * 60 },
   signInByEmailAndAddress: { points: 10, duration: 15 * 60 },
   signInByEmail: { points: 100, duration: 60 * 60 },
+  passwordResetByAddress: { points: 60, duration: 60 * 60 },
+  passwordResetByEmail: { points: 5, duration: 60 * 60 },
+  accountMailByUser: { points: 20, duration: 60 * 60 },
+  archiveByCompany: { points: 10, duration: 60 * 60 },
   publicDocumentByAddress: { points: 300, duration: 15 * 60 },
+  clientResponseByAddress: { points: 30, duration: 15 * 60 },
+  clientPdfByAddress: { points: 30, duration: 15 * 60 },
 };
 type RateLimitName = keyof typeof RATE_LIMITS;
 
@@ -27,15 +35,32 @@ function createLimiter(database: Knex, name: RateLimitName): RateLimiterPostgres
   });
 }
 
-/** Counts one attempt for `key`, and throws a 429 error past the limit. */
+/** An IPv6 subscriber controls a whole /64 network, so all of its addresses share one counter. */
+function normalizeKey(key = ''): string {
+  if (!isIPv6(key)) return key;
+  const address = ipaddr.IPv6.parse(key);
+  return address.isIPv4MappedAddress() ? address.toIPv4Address().toString() : address.parts.slice(0, 4).join(':');
+}
+
+/** Counts one attempt for `key`, which may be a client address, and throws a 429 error past the limit. */
 export async function consumeRateLimit(database: Knex, name: RateLimitName, key = ''): Promise<void> {
   try {
-    await createLimiter(database, name).consume(hash('sha256', key));
+    await createLimiter(database, name).consume(hash('sha256', normalizeKey(key)));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
     throw new ApiError(429, 'rate_limited', `Rate limit ${name} is exceeded`, { retryAfterSeconds });
   }
+}
+
+function getEmailAndAddressKey(request: Request, email: string): string {
+  return `${email} ${normalizeKey(request.ip)}`;
+}
+
+export async function clearPasswordAttempts(database: Knex, request: Request, email: string): Promise<void> {
+  const emailAndAddress = getEmailAndAddressKey(request, email);
+  await createLimiter(database, 'signInByEmailAndAddress').delete(hash('sha256', emailAndAddress));
+  await createLimiter(database, 'signInByEmail').delete(hash('sha256', email));
 }
 
 /** Runs `checkPassword` within the sign-in limits. A success clears the counters of `email`. */
@@ -45,13 +70,12 @@ export async function limitPasswordAttempts<Result>(
   email: string,
   checkPassword: () => Promise<Result>,
 ): Promise<Result> {
-  const emailAndAddress = `${email} ${request.ip}`;
+  // The narrowest limit comes first, so that one locked-out user cannot use up the attempts of their whole crew.
+  await consumeRateLimit(database, 'signInByEmailAndAddress', getEmailAndAddressKey(request, email));
   await consumeRateLimit(database, 'signInByAddress', request.ip);
-  await consumeRateLimit(database, 'signInByEmailAndAddress', emailAndAddress);
   await consumeRateLimit(database, 'signInByEmail', email);
 
   const result = await checkPassword();
-  await createLimiter(database, 'signInByEmailAndAddress').delete(hash('sha256', emailAndAddress));
-  await createLimiter(database, 'signInByEmail').delete(hash('sha256', email));
+  await clearPasswordAttempts(database, request, email);
   return result;
 }

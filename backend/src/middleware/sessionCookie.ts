@@ -18,7 +18,9 @@ export function clearSessionCookie(response: Response): void {
   response.clearCookie(SESSION_COOKIE_NAME);
 }
 
-/** A browser sends Origin with every write and every WebSocket handshake, and a page cannot forge either header. */
+/** A browser sends Origin with every write and every WebSocket handshake, and a page cannot forge these headers. */
 export function isSameOrigin({ headers }: IncomingMessage, publicUrl: string): boolean {
-  return headers.origin === publicUrl || headers['sec-fetch-site'] === 'same-origin';
+  // Sec-Fetch-Site is sent only over HTTPS and to localhost, so a phone on the local network is matched by Host.
+  const requestedOrigin = `${new URL(publicUrl).protocol}//${headers.host}`;
+  return headers['sec-fetch-site'] === 'same-origin' || [publicUrl, requestedOrigin].includes(headers.origin ?? '');
 }

@@ -79,6 +79,15 @@ export async function up(database: Knex): Promise<void> {
     create trigger announce_change after delete on sessions
       for each row execute function announce_change('user_id');
 
+    -- One row for each user, so a new link replaces the previous one.
+    create table password_resets (
+      user_id uuid primary key,
+      company_id uuid not null,
+      token_hash text not null unique,
+      expires_at timestamptz(3) not null,
+      foreign key (company_id, user_id) references users (company_id, id) on delete cascade
+    );
+
     -- rate-limiter-flexible defines these columns and their order.
     create table rate_limits (
       key varchar(255) primary key,

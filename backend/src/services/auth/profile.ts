@@ -11,7 +11,11 @@ export function toProfile(actor: Actor, publicUrl: string): Profile {
   };
 }
 
-export async function updateProfile(database: Knex, actor: Actor, patch: ProfilePatch): Promise<Actor> {
+export async function updateProfile(
+  database: Knex,
+  actor: Actor,
+  patch: ProfilePatch & { name?: string },
+): Promise<Actor> {
   await database('users').where({ id: actor.userId }).update(patch);
   return { ...actor, ...patch };
 }

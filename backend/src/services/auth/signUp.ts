@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, getLocalDate, getStartOfDayMs, toIsoString } from '@finish-tally/core/calendar';
 import type { SignUpInput } from '@finish-tally/core/schemas/auth';
 import { hash as hashPassword } from '@node-rs/argon2';
 import type { Knex } from 'knex';
+import { getInitialTrialEnd, WORKER_LIMIT } from '../plans/trial';
 import { createSession, type Session } from './sessions';
 
-export const TRIAL_DAY_COUNT = 30;
 const BUILT_IN_PROJECT_NAME = 'Shop & travel';
-
-/** The trial covers the day of sign-up and TRIAL_DAY_COUNT whole days after it. */
-function getTrialEnd(now: Date, timeZone: string): string {
-  return toIsoString(getStartOfDayMs(addDays(getLocalDate(now, timeZone), TRIAL_DAY_COUNT + 1), timeZone));
-}
 
 /** Creates a company with its owner and built-in project, and signs the owner in. */
 export async function signUp(database: Knex, input: SignUpInput, now: Date): Promise<Session> {
@@ -20,7 +14,7 @@ export async function signUp(database: Knex, input: SignUpInput, now: Date): Pro
   const companyId = randomUUID();
   const userId = randomUUID();
   const createdAt = now.toISOString();
-  const trialEndsAt = getTrialEnd(now, timeZone);
+  const trialEndsAt = getInitialTrialEnd(now, timeZone);
 
   return database.transaction(async (trx) => {
     await trx('companies').insert({
@@ -30,6 +24,7 @@ export async function signUp(database: Knex, input: SignUpInput, now: Date): Pro
       weekStart,
       overtimeRule,
       trialEndsAt,
+      workerLimit: WORKER_LIMIT,
       createdAt,
     });
     await trx('users').insert({ id: userId, companyId, role: 'owner', name, email, language, passwordHash, createdAt });
