@@ -1,9 +1,9 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { meanBy, sortBy, sumBy } from 'es-toolkit';
 import type { ReceiptReading } from '../../ReceiptReader';
 import type { TextBox } from './geometry';
 import type { GrayImage } from './grayImage';
 import type { OcrModels } from './models';
-import { recognizeBoxes } from './recognition';
+import { recognizeBoxes, type RecognizedBox } from './recognition';
 import { estimatePageAngle } from './skew';
 
 export type RotationDegrees = ReceiptReading['rotationDegrees'];
@@ -11,10 +11,21 @@ export type RotationDegrees = ReceiptReading['rotationDegrees'];
 const SAMPLE_BOX_COUNT = 5;
 // About two words: enough to tell text from upside-down text, and quick to read.
 const SAMPLE_ASPECT_RATIO = 6;
+// Upside-down text does not read this well, so the opposite direction need not be tried.
+const MIN_CONCLUSIVE_CONFIDENCE = 0.93;
 
-async function measureLegibility(models: OcrModels, image: GrayImage, boxes: TextBox[]): Promise<number> {
-  const recognizedBoxes = await recognizeBoxes(models, image, boxes);
-  return sumBy(recognizedBoxes, ({ text, confidence }) => text.length * confidence ** 4);
+function measureLegibility(boxes: RecognizedBox[]): number {
+  return sumBy(boxes, ({ text, confidence }) => text.length * confidence ** 4);
+}
+
+/** Returns `boxes`, turned by half a turn if they read better that way. */
+async function orientBoxes(models: OcrModels, image: GrayImage, boxes: TextBox[]): Promise<TextBox[]> {
+  const forwardBoxes = await recognizeBoxes(models, image, boxes);
+  if (meanBy(forwardBoxes, ({ confidence }) => confidence) >= MIN_CONCLUSIVE_CONFIDENCE) return forwardBoxes;
+
+  const turnedBoxes = boxes.map((box) => ({ ...box, angle: box.angle + Math.PI }));
+  const reversedBoxes = await recognizeBoxes(models, image, turnedBoxes);
+  return measureLegibility(reversedBoxes) > measureLegibility(forwardBoxes) ? reversedBoxes : forwardBoxes;
 }
 
 /**
@@ -26,10 +37,7 @@ export async function detectRotation(models: OcrModels, image: GrayImage, boxes:
     0,
     SAMPLE_BOX_COUNT,
   );
-  const reversedSamples = samples.map((box) => ({ ...box, angle: box.angle + Math.PI }));
-  const isReversed =
-    (await measureLegibility(models, image, reversedSamples)) > (await measureLegibility(models, image, samples));
-  const legibleSamples = isReversed ? reversedSamples : samples;
+  const legibleSamples = await orientBoxes(models, image, samples);
 
   const isSideways = Math.abs(estimatePageAngle(boxes)) > Math.PI / 4;
   if (isSideways) return sumBy(legibleSamples, (box) => Math.sin(box.angle)) < 0 ? 90 : 270;

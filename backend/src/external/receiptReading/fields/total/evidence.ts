@@ -7,6 +7,7 @@ import {
   listTenders,
   type Calculation,
 } from './arithmetic';
+import { listFinalTotals, listSaleAmounts } from './finalTotals';
 import type { PrintedAmount } from './printedAmounts';
 
 export type EvidenceKind =
@@ -28,32 +29,14 @@ function createEvidence(kind: EvidenceKind, amounts: PrintedAmount[]): Evidence[
   return amounts.map((amount) => ({ kind, cents: amount.cents, operands: [amount] }));
 }
 
-/** Once a total has been paid in full or in part, a further "total" is the remainder or belongs to the card slip. */
-function isAfterPayment(total: PrintedAmount, amounts: PrintedAmount[]): boolean {
-  const precedingRoles = amounts.slice(0, amounts.indexOf(total)).map(({ role }) => role);
-  return precedingRoles.includes('total') && precedingRoles.lastIndexOf('tender') > precedingRoles.indexOf('total');
+/** Cash may exceed the total and a gift card may fall short of it, while a bank card is charged exactly. */
+function listExactTenders(amounts: PrintedAmount[]): PrintedAmount[] {
+  return listTenders(amounts).filter(({ label }) => !/CASH|GIFT|DEPOSIT/.test(normalizeLabel(label)));
 }
 
-/** True for a "total" to which tax or a fee is added to make a larger one. */
-function isIntermediate(total: PrintedAmount, amounts: PrintedAmount[]): boolean {
-  const followingAmounts = amounts.slice(amounts.indexOf(total) + 1);
-  const nextTotalIndex = followingAmounts.findIndex(({ role }) => role !== 'tax' && role !== 'fee');
-  const nextTotal = followingAmounts[nextTotalIndex];
-  return nextTotalIndex > 0 && nextTotal?.role === 'total' && nextTotal.cents > total.cents;
-}
-
-/** A "total" far below an earlier charge is usually another row's amount next to the total's label. */
-function isTooSmall(total: PrintedAmount, amounts: PrintedAmount[]): boolean {
-  const charges = amounts.slice(0, amounts.indexOf(total)).filter(({ role }) => role !== 'tender');
-  const largerCharges = charges.filter(({ cents, isAmbiguous }) => !isAmbiguous && cents > 2 * total.cents);
-  // One larger charge among several may itself be misread, such as "$86.65" as "886.65".
-  return largerCharges.length >= (charges.length > 2 ? 2 : 1);
-}
-
-/** The change ends the sale. Below it come tax summaries and offers, with totals of their own. */
-function listSaleAmounts(amounts: PrintedAmount[]): PrintedAmount[] {
-  const changeIndex = amounts.findIndex((amount) => amount.role === 'change' && isAfterPayment(amount, amounts));
-  return changeIndex === -1 ? amounts : amounts.slice(0, changeIndex + 1);
+function findLargestCharge(amounts: PrintedAmount[]): PrintedAmount | undefined {
+  const charges = amounts.filter(({ role, isAmbiguous }) => role !== 'tender' && !isAmbiguous);
+  return maxBy(charges, ({ cents }) => cents);
 }
 
 export function collectEvidence(printedAmounts: PrintedAmount[]): Evidence[] {
@@ -68,35 +51,14 @@ export function collectEvidence(printedAmounts: PrintedAmount[]): Evidence[] {
   const expectedCents = compact([...totals, ...sums, adjustedSubtotal]).map(({ cents }) => cents);
   const payment = possiblePayments.find(({ cents }) => expectedCents.includes(cents)) ?? possiblePayments[0];
 
-  const finalSum = sums.findLast(
-    ({ role, cents, isAmbiguous }) => (role === 'total' && !isAmbiguous) || cents === payment?.cents,
-  );
-  const finalTotals = totals.filter((total) => {
-    if (total.cents === finalSum?.cents) return true;
-    if (finalSum && amounts.indexOf(total) < amounts.indexOf(finalSum)) return false;
-    if (isAfterPayment(total, amounts) || isIntermediate(total, amounts)) return false;
-    return total.cents === payment?.cents || sums.includes(total) || !(total.isAmbiguous || isTooSmall(total, amounts));
-  });
-
-  // Cash may exceed the total, while a card is charged exactly.
-  const exactTenders = listTenders(amounts).filter(
-    ({ label, cents }) => cents === payment?.cents && !/CASH|GIFT|DEPOSIT/.test(normalizeLabel(label)),
-  );
-  const largestAmount =
-    totals.length === 0
-      ? maxBy(
-          amounts.filter(({ role, isAmbiguous }) => role !== 'tender' && !isAmbiguous),
-          ({ cents }) => cents,
-        )
-      : undefined;
-  const calculations: (Evidence | undefined)[] = [
-    adjustedSubtotal && { kind: 'sum', ...adjustedSubtotal },
-    payment && { kind: 'payment', ...payment },
-  ];
-  return [
-    ...createEvidence('label', finalTotals),
+  const exactTenders = listExactTenders(amounts).filter(({ cents }) => cents === payment?.cents);
+  const likelyTotals = totals.length > 0 ? totals : compact([findLargestCharge(amounts)]);
+  const evidence = [
+    ...createEvidence('label', listFinalTotals(amounts, sums, payment?.cents)),
     ...createEvidence('sum', sums),
-    ...createEvidence('position', compact([...totals, ...sums, ...exactTenders, largestAmount])),
-    ...compact(calculations).filter(({ cents }) => cents > 0),
+    ...createEvidence('position', [...likelyTotals, ...sums, ...exactTenders]),
   ];
+  if (adjustedSubtotal) evidence.push({ kind: 'sum', ...adjustedSubtotal });
+  if (payment) evidence.push({ kind: 'payment', ...payment });
+  return evidence.filter(({ cents }) => cents > 0);
 }
