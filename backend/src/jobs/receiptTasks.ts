@@ -1,6 +1,37 @@
+import { idParamsSchema, idSchema } from '@finish-tally/core/schemas/fields';
 import type { TaskList } from 'graphile-worker';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
+import { abortReading, readStoredReceipt } from '../services/receipts/receiptReading';
 
-export function createReceiptTasks(_dependencies: Dependencies): TaskList {
-  return {};
+const MAX_READ_ATTEMPTS = 2;
+
+const mediaFilesSchema = z.object({ companyId: idSchema, keys: z.array(z.string()) });
+
+export function createReceiptTasks({ mediaStorage }: Dependencies): TaskList {
+  return {
+    async deleteMediaFiles(payload) {
+      const { companyId, keys } = mediaFilesSchema.parse(payload);
+      await Promise.all(keys.map((key) => mediaStorage.deleteFile(companyId, key)));
+    },
+  };
+}
+
+export function createReceiptReadingTasks(dependencies: Dependencies): TaskList {
+  const { database, logger } = dependencies;
+  return {
+    async readReceipt(payload, { job }) {
+      const { id } = idParamsSchema.parse(payload);
+      // An attempt during which the server crashed is counted too, but never reaches the catch block.
+      if (job.attempts > MAX_READ_ATTEMPTS) return abortReading(database, id);
+
+      try {
+        await readStoredReceipt(dependencies, id);
+      } catch (error) {
+        if (job.attempts < MAX_READ_ATTEMPTS) throw error;
+        logger.error({ err: error, receiptId: id }, 'Receipt reading failed on its last attempt');
+        await abortReading(database, id);
+      }
+    },
+  };
 }
