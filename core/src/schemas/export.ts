@@ -45,3 +45,11 @@ const gustoRowSchema = z.object({
 export type GustoRow = z.infer<typeof gustoRowSchema>;
 
 export const gustoPreviewSchema = createPageSchema(gustoRowSchema);
+
+export const quickBooksPreviewSchema = z.object({
+  invoiceCount: z.number(),
+  totalCents: z.number(),
+  /** The numbers of the invoices with a negative total, which QuickBooks cannot import. */
+  creditNumbers: z.array(z.number()),
+});
+export type QuickBooksPreview = z.infer<typeof quickBooksPreviewSchema>;

@@ -1,1 +1,67 @@
-export const reports = { errors: {} };
+export const reports = {
+  timesheets: {
+    export: 'Export',
+    regularHours: 'Regular hours',
+    overtimeHours: 'Overtime hours',
+    doubleTimeHours: 'Double time hours',
+    toReview: 'To review',
+    nothingToReview: 'Nothing',
+    requestCount_one: '{{count}} time fix',
+    requestCount_other: '{{count}} time fixes',
+    shiftCount_one: '{{count}} shift',
+    shiftCount_other: '{{count}} shifts',
+    pendingRequest: 'Time fix waiting',
+    hoursByProject: 'Hours by project',
+    addShift: 'Add a shift',
+    noShifts: 'No shifts on this day.',
+    emptyTitle: 'No hours in this period',
+    emptyMessage: 'Hours show up here as soon as your crew clocks in.',
+  },
+  reports: {
+    chooseReport: 'Choose a report',
+    chooseDates: 'Choose the dates',
+    chooseFormat: 'Choose a format',
+    checkFile: 'Check the file',
+    periodLimit: 'Up to a year at a time.',
+    rowLimit: 'Up to {{limit}} rows.',
+    download: 'Download',
+    preparing: 'Preparing the file…',
+    downloading: 'Downloading…',
+    wasDownloaded: 'File downloaded',
+    types: {
+      timesheet: { title: 'Timesheet summary', description: 'Hours, overtime and gross pay for each worker' },
+      'time-entries': { title: 'Timesheet detail', description: 'Every time entry, with its times, rate and pay' },
+      'job-costs': { title: 'Job costs', description: 'Labor, materials and margin for each project' },
+      receipts: { title: 'Receipts', description: 'Every receipt, with who is owed money back' },
+      gusto: { title: 'Gusto payroll', description: 'Hours and reimbursements to upload to Gusto' },
+      quickbooks: { title: 'QuickBooks invoices', description: 'Sent invoices to import into QuickBooks Online' },
+    },
+    formats: { xlsx: 'Excel', pdf: 'PDF', csv: 'CSV' },
+  },
+  quickBooks: {
+    description:
+      'QuickBooks takes up to {{invoiceLimit}} invoices and {{rowLimit}} lines in a file, and no negative amounts. An invoice with retainage, a return or a credit becomes one net line.',
+    credit: 'Invoice #{{number}} is a credit, so it isn’t in the file. Enter it in QuickBooks as a credit memo.',
+  },
+  gusto: {
+    description: 'Gusto matches people by first and last name. The file has hours, but no rates.',
+    nameSplit: 'First: {{firstName}} · Last: {{lastName}}',
+    checkName: 'Check the name',
+    reimbursement: '+ {{amount}} owed',
+    firstName: 'First name in Gusto',
+    lastName: 'Last name in Gusto',
+    payrollId: 'Gusto employee ID (optional)',
+    rateChange: 'The rate changed during these dates. Gusto pays all the hours at one rate, so correct the pay there.',
+    adjustment: '{{amount}} for changes to earlier statements isn’t in the file. Enter it in Gusto.',
+    supplement: 'An overtime top-up of {{amount}} isn’t in the file. Enter it in Gusto.',
+    earlierReimbursement: '{{amount}} is still owed for receipts before these dates, and isn’t in the file.',
+    markRepaid: 'After you run payroll, mark the reimbursed receipts as repaid.',
+  },
+  errors: {
+    export_too_large:
+      'That’s {{rowCount, number}} rows, and this format takes {{maxRowCount, number}}. Choose fewer days, a filter or another format.',
+    gusto_export_blocked: '{{userName}} has a shift that is open or needs confirming. Fix it first.',
+    quickbooks_limit_exceeded:
+      'That’s {{invoiceCount, number}} invoices with {{rowCount, number}} lines, more than QuickBooks takes. Choose fewer days.',
+  },
+};

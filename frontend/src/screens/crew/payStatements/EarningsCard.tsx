@@ -1,0 +1,64 @@
+import { formatDuration, formatHourlyRate, formatMoney } from '@finish-tally/core/formatting';
+import type { PayFigures, PayLine } from '@finish-tally/core/schemas/payStatement';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/basics/AppText';
+import { RowCard } from '../../../components/layouts/Card';
+import { Column } from '../../../components/layouts/Stack';
+import { DetailRow } from '../../../components/lists/DetailRow';
+import { ListRow } from '../../../components/lists/ListRow';
+import { useFormat } from '../../../hooks/useFormat';
+
+export interface EarningsProps {
+  figures: PayFigures;
+  isRateNeeded?: boolean;
+}
+
+export function EarningsCard({ figures, isRateNeeded }: EarningsProps): ReactElement {
+  const { lines, adjustmentCents, totalCents } = figures;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const hasSeveralWeeks = new Set(lines.map((line) => line.from)).size > 1;
+
+  function describeLine(line: PayLine): string {
+    const text =
+      line.rateCents === null
+        ? t('payStatement.supplementNote')
+        : t('timeLog.durationAtRate', {
+            duration: formatDuration(line.durationMs),
+            rate: formatHourlyRate(line.rateCents, line.multiplier),
+          });
+    return hasSeveralWeeks ? `${format.dateRange(line)} · ${text}` : text;
+  }
+
+  return (
+    <RowCard>
+      {lines.map((line) => (
+        <ListRow
+          key={`${line.from}:${line.type}:${line.rateCents}`}
+          title={t(`common.${line.type}`)}
+          subtitle={describeLine(line)}
+          value={formatMoney(line.amountCents)}
+        />
+      ))}
+      {adjustmentCents !== 0 && !isRateNeeded && (
+        <ListRow
+          title={t('payStatement.adjustment')}
+          subtitle={t('payStatement.adjustmentNote')}
+          value={formatMoney(adjustmentCents)}
+        />
+      )}
+      <Column gap={0} style={styles.total}>
+        <DetailRow
+          isTotal
+          label={t('common.total')}
+          value={isRateNeeded ? t('common.rateNeeded') : formatMoney(totalCents)}
+        />
+        <AppText variant="secondary">{t('payStatement.grossPayNote')}</AppText>
+      </Column>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({ total: { padding: 16 } });
