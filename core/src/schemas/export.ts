@@ -34,8 +34,8 @@ const gustoRowSchema = z.object({
   overtimeMs: z.number(),
   doubleTimeMs: z.number(),
   reimbursementCents: z.number(),
-  /** Still owed for purchases before the period. It is not in the file. */
-  earlierReimbursementCents: z.number(),
+  /** Still owed for earlier or unconfirmed receipts. It is not in the file. */
+  omittedReimbursementCents: z.number(),
   hasRateChange: z.boolean(),
   supplementCents: z.number(),
   adjustmentCents: z.number(),

@@ -1,6 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { HOUR_MS } from '@finish-tally/core/calendar';
-import { stringify } from 'csv-stringify/sync';
+import { stringify, type Options } from 'csv-stringify/sync';
+import { chunk } from 'es-toolkit';
 import type { ColumnType, DataTable } from '../dataTable';
+
+/** The event loop serves other requests between batches of this many rows. */
+const BATCH_ROW_COUNT = 500;
 
 export interface CsvOptions {
   /** Excel needs the mark to decode UTF-8. An importer may read it as part of the first header. */
@@ -13,17 +18,24 @@ function formatCsvNumber(value: number, type: ColumnType | undefined): string {
   return String(value);
 }
 
-export function renderCsv(
+export async function renderCsv(
   { columns, rows }: Omit<DataTable, 'totals'>,
   { hasByteOrderMark = false }: CsvOptions = {},
-): string {
-  return stringify([columns.map((column) => column.header), ...rows], {
-    bom: hasByteOrderMark,
+): Promise<Buffer> {
+  const options: Options = {
     record_delimiter: 'windows',
     // Otherwise a field that contains a lone \n or \r is not quoted.
     quote_record_delimiter: true,
     // A leading minus sign is not escaped in a cell that was a number before `cast`.
     escape_formulas: true,
     cast: { number: (value, { index }) => formatCsvNumber(value, columns[index]?.type) },
-  });
+  };
+
+  const headers = columns.map((column) => column.header);
+  const buffers = [Buffer.from(stringify([headers], { ...options, bom: hasByteOrderMark }))];
+  for (const batch of chunk(rows, BATCH_ROW_COUNT)) {
+    buffers.push(Buffer.from(stringify(batch, options)));
+    await setImmediate();
+  }
+  return Buffer.concat(buffers);
 }

@@ -13,13 +13,16 @@ export interface FlagCount {
   count: number;
 }
 
-/** The parameter is the clock-in before which an open entry is overdue. `noLocation` is `isMissingLocation`. */
+/** The SQL form of `isMissingLocation`. */
+export const MISSING_LOCATION_SQL = "source <> 'office' and not is_paid_break and in_lat is null";
+
+/** The parameter is the clock-in before which an open entry is overdue. */
 const ENTRY_FLAGS_JOIN = `
   join lateral (values
     ('open', clock_out is null),
     ('needsReview', needs_review or (clock_out is null and clock_in < ?)),
     ('edited', is_edited),
-    ('noLocation', source <> 'office' and not is_paid_break and in_lat is null)
+    ('noLocation', ${MISSING_LOCATION_SQL})
   ) flags (flag, is_set) on is_set`;
 
 export async function countFlags(database: Knex, actor: Actor, query: TimesheetQuery): Promise<FlagCount[]> {

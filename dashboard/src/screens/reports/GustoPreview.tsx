@@ -18,7 +18,7 @@ import { DownloadButton } from './DownloadButton';
 import { PayrollNameSheet } from './PayrollNameSheet';
 
 /** Pay that the file has no column for. */
-const OMITTED_AMOUNTS = ['adjustment', 'supplement', 'earlierReimbursement'] as const;
+const OMITTED_AMOUNTS = ['adjustment', 'supplement', 'omittedReimbursement'] as const;
 
 function WorkerRow({ row, onPress }: { row: GustoRow; onPress: () => void }): ReactElement {
   const { t } = useTranslation();

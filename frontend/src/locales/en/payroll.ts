@@ -37,11 +37,6 @@ export const payroll = {
     voidMessage: '{{name}} is told that it no longer counts. You can then issue a new one for these dates.',
     wasVoided: 'Statement voided',
     reissue: 'Issue again',
-    mail: {
-      queued: 'Emailing it to {{recipient}}.',
-      sent: 'Emailed to {{recipient}}.',
-      failed: 'The email to {{recipient}} hasn’t gone through. We keep trying; you can also send the PDF yourself.',
-    },
     emptyTitle: 'No pay statements yet',
     emptyMessage: 'They show up here when the office issues them.',
     officeEmptyMessage: 'On payday, issue statements for the whole crew at once.',

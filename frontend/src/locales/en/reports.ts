@@ -54,14 +54,16 @@ export const reports = {
     rateChange: 'The rate changed during these dates. Gusto pays all the hours at one rate, so correct the pay there.',
     adjustment: '{{amount}} for changes to earlier statements isn’t in the file. Enter it in Gusto.',
     supplement: 'An overtime top-up of {{amount}} isn’t in the file. Enter it in Gusto.',
-    earlierReimbursement: '{{amount}} is still owed for receipts before these dates, and isn’t in the file.',
+    omittedReimbursement: '{{amount}} is still owed for earlier or unchecked receipts, and isn’t in the file.',
     markRepaid: 'After you run payroll, mark the reimbursed receipts as repaid.',
   },
   errors: {
     export_too_large:
       'That’s {{rowCount, number}} rows, and this format takes {{maxRowCount, number}}. Choose fewer days, a filter or another format.',
     gusto_export_blocked: '{{userName}} has a shift that is open or needs confirming. Fix it first.',
-    quickbooks_limit_exceeded:
-      'That’s {{invoiceCount, number}} invoices with {{rowCount, number}} lines, more than QuickBooks takes. Choose fewer days.',
+    quickbooks_too_many_invoices:
+      'That’s {{itemCount, number}} invoices, and QuickBooks takes {{maxCount, number}}. Choose fewer days.',
+    quickbooks_too_many_lines:
+      'That’s {{itemCount, number}} lines, and QuickBooks takes {{maxCount, number}}. Choose fewer days.',
   },
 };

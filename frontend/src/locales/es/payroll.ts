@@ -39,11 +39,6 @@ export const payroll: typeof english = {
     voidMessage: 'Le avisaremos a {{name}} que ya no cuenta. Después puedes emitir otro para estas fechas.',
     wasVoided: 'Talón anulado',
     reissue: 'Emitir de nuevo',
-    mail: {
-      queued: 'Enviándolo por correo a {{recipient}}.',
-      sent: 'Enviado por correo a {{recipient}}.',
-      failed: 'El correo a {{recipient}} no ha llegado. Seguimos intentando; también puedes mandar el PDF tú.',
-    },
     emptyTitle: 'Aún no hay talones de pago',
     emptyMessage: 'Aparecen aquí cuando la oficina los emite.',
     officeEmptyMessage: 'El día de pago, emite los talones de toda la cuadrilla a la vez.',

@@ -60,14 +60,14 @@ export const reports: typeof english = {
     rateChange: 'La tarifa cambió en estas fechas. Gusto paga todas las horas a una sola tarifa; corrige el pago allí.',
     adjustment: 'El archivo no incluye {{amount}} por cambios en talones anteriores. Agrégalo en Gusto.',
     supplement: 'El archivo no incluye un ajuste de horas extra de {{amount}}. Agrégalo en Gusto.',
-    earlierReimbursement: 'Aún se deben {{amount}} por recibos anteriores a estas fechas, y no van en el archivo.',
+    omittedReimbursement: 'Aún se deben {{amount}} por recibos anteriores o sin revisar, y no van en el archivo.',
     markRepaid: 'Después de correr la nómina, marca los recibos como reembolsados.',
   },
   errors: {
     export_too_large:
       'Son {{rowCount}} filas, y este formato acepta {{maxRowCount}}. Elige menos días, un filtro u otro formato.',
     gusto_export_blocked: '{{userName}} tiene un turno abierto o por confirmar. Corrígelo primero.',
-    quickbooks_limit_exceeded:
-      'Son {{invoiceCount}} facturas con {{rowCount}} líneas, más de lo que acepta QuickBooks. Elige menos días.',
+    quickbooks_too_many_invoices: 'Son {{itemCount}} facturas, y QuickBooks acepta {{maxCount}}. Elige menos días.',
+    quickbooks_too_many_lines: 'Son {{itemCount}} líneas, y QuickBooks acepta {{maxCount}}. Elige menos días.',
   },
 };

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/basics/AppText';
 import type { Command } from '../../../components/basics/Button';
 import { Figure } from '../../../components/basics/Figure';
 import { Screen } from '../../../components/layouts/Screen';
+import { MailDeliveryList } from '../../../components/lists/MailDeliveryList';
 import { Notice } from '../../../components/states/Notice';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { useSession } from '../../../contexts/SessionContext';
@@ -40,35 +41,24 @@ function useStatementMenu(path: string, statement?: PayStatement): Command[] {
   ];
 }
 
-function StatementNotices({ statement }: { statement: PayStatement }): ReactElement {
+function VoidNotice({ statement }: { statement: PayStatement }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
   const { isOffice } = useSession();
-  const [delivery] = statement.mailDeliveries;
+  if (statement.voidedAt === null) return null;
+
   const reissueCommand = {
     label: t('payStatement.reissue'),
     onPress: () => navigation.replace('PayRun', { ...getStatementPeriod(statement), userId: statement.userId }),
   };
-
   return (
-    <>
-      {statement.voidedAt !== null && (
-        <Notice
-          tone="error"
-          title={t('payStatement.voidedOn', { date: format.instantDate(statement.voidedAt, 'withYear') })}
-          message={t('payStatement.voidedMessage')}
-          actions={isOffice ? [reissueCommand] : []}
-        />
-      )}
-      {delivery && (
-        <Notice
-          tone={delivery.status === 'failed' ? 'warning' : 'info'}
-          icon="email-outline"
-          message={t(`payStatement.mail.${delivery.status}`, { recipient: delivery.recipient })}
-        />
-      )}
-    </>
+    <Notice
+      tone="error"
+      title={t('payStatement.voidedOn', { date: format.instantDate(statement.voidedAt, 'withYear') })}
+      message={t('payStatement.voidedMessage')}
+      actions={isOffice ? [reissueCommand] : []}
+    />
   );
 }
 
@@ -103,8 +93,9 @@ export function PayStatementScreen(): ReactElement {
       <QueryContent query={query}>
         {(statement) => (
           <>
-            <StatementNotices statement={statement} />
+            <VoidNotice statement={statement} />
             <PayBreakdown figures={statement} />
+            <MailDeliveryList deliveries={statement.mailDeliveries} />
             <AppText variant="secondary">
               {t('payStatement.issuedOn', { date: format.instantDate(statement.issuedAt, 'withYear') })}
             </AppText>

@@ -1,0 +1,93 @@
+import type { DateRange } from '@finish-tally/core/calendar';
+import { getPayrollName } from '@finish-tally/core/payroll/payrollName';
+import type { GustoRow } from '@finish-tally/core/schemas/export';
+import { compact, keyBy, sumBy, uniq, zip } from 'es-toolkit';
+import type { Knex } from 'knex';
+import { renderCsv } from '../../documents/csv/renderCsv';
+import type { DataColumn } from '../../documents/dataTable';
+import type { Download } from '../../documents/Download';
+import { ConflictError } from '../../errors';
+import type { Actor } from '../auth/Actor';
+import { calculateAdjustments } from '../payStatements/adjustments';
+import { previewPayStatements } from '../payStatements/previewPayStatements';
+
+const COLUMNS = [
+  { header: 'last_name', type: 'text', field: 'lastName' },
+  { header: 'first_name', type: 'text', field: 'firstName' },
+  { header: 'gusto_employee_id', type: 'text', field: 'payrollId' },
+  { header: 'regular_hours', type: 'hours', field: 'regularMs' },
+  { header: 'overtime_hours', type: 'hours', field: 'overtimeMs' },
+  { header: 'double_overtime_hours', type: 'hours', field: 'doubleTimeMs' },
+  { header: 'reimbursement', type: 'money', field: 'reimbursementCents' },
+] satisfies (DataColumn & { field: keyof GustoRow })[];
+
+type Reimbursements = Pick<GustoRow, 'reimbursementCents' | 'omittedReimbursementCents'>;
+
+/** Gusto keeps its own value for an empty cell, so a worker who is owed nothing needs a zero. */
+const NO_REIMBURSEMENTS: Reimbursements = { reimbursementCents: 0, omittedReimbursementCents: 0 };
+
+/** Only the period's receipts go in the file, so that one not yet marked repaid is never paid in two periods. */
+async function sumReimbursements(
+  database: Knex,
+  companyId: string,
+  { from, to }: DateRange,
+): Promise<Record<string, Reimbursements>> {
+  const rows = await database('receipts')
+    .where({ companyId, isReimbursable: true, repaidAt: null, deletedAt: null })
+    .whereNotNull('projectId')
+    .where('purchaseDate', '<=', to)
+    .groupBy('userId')
+    .select<(Reimbursements & { userId: string })[]>(
+      'userId',
+      database.raw(
+        `coalesce(sum(amount_cents) filter (where purchase_date >= :from and not needs_review), 0) as reimbursement_cents,
+         coalesce(sum(amount_cents) filter (where purchase_date < :from or needs_review), 0) as omitted_reimbursement_cents`,
+        { from },
+      ),
+    );
+  return keyBy(rows, ({ userId }) => userId);
+}
+
+function hasContent(row: GustoRow): boolean {
+  const { regularMs, overtimeMs, doubleTimeMs, reimbursementCents, omittedReimbursementCents, adjustmentCents } = row;
+  const values = [regularMs, overtimeMs, doubleTimeMs, reimbursementCents, omittedReimbursementCents, adjustmentCents];
+  return row.blockers.length > 0 || values.some((value) => value !== 0);
+}
+
+export async function listGustoRows(database: Knex, actor: Actor, period: DateRange): Promise<GustoRow[]> {
+  const users = await database('users').where({ companyId: actor.companyId }).orderByRaw('lower(name)');
+  const previews = await previewPayStatements(database, actor, period, users);
+  const reimbursements = await sumReimbursements(database, actor.companyId, period);
+  // Omitting this period's own statement gives the same amount before and after that statement is issued.
+  const adjustments = await calculateAdjustments(database, { userIds: users.map(({ id }) => id), before: period.from });
+
+  return zip(users, previews)
+    .map(([user, { lines, blockers, regularMs, overtimeMs, doubleTimeMs }]) => ({
+      userId: user.id,
+      userName: user.name,
+      ...getPayrollName(user),
+      payrollId: user.payrollId,
+      regularMs,
+      overtimeMs,
+      doubleTimeMs,
+      ...(reimbursements[user.id] ?? NO_REIMBURSEMENTS),
+      hasRateChange: uniq(compact(lines.map((line) => line.rateCents))).length > 1,
+      supplementCents: sumBy(lines, (line) => (line.type === 'overtimeSupplement' ? line.amountCents : 0)),
+      adjustmentCents: adjustments.get(user.id) ?? 0,
+      blockers: blockers.filter(({ type }) => type === 'open_entry' || type === 'needs_review'),
+    }))
+    .filter(hasContent);
+}
+
+export async function exportGustoHours(database: Knex, actor: Actor, period: DateRange): Promise<Download> {
+  const gustoRows = await listGustoRows(database, actor, period);
+  const blockedRow = gustoRows.find((row) => row.blockers.length > 0);
+  if (blockedRow) {
+    const { userId, userName, blockers } = blockedRow;
+    const message = `User ${userId} has an entry that is open or needs review`;
+    throw new ConflictError('gusto_export_blocked', message, { userName, blockers });
+  }
+
+  const rows = gustoRows.map((row) => COLUMNS.map(({ field }) => row[field]));
+  return { fileName: `Gusto ${period.from} ${period.to}.csv`, content: await renderCsv({ columns: COLUMNS, rows }) };
+}
