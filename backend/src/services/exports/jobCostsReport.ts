@@ -10,7 +10,7 @@ import { listProjects } from '../projects/projectQueries';
 import { sumPeriodCosts } from '../timesheets/periodCosts';
 import { listLaborNotes } from './listLaborNotes';
 import { queryPeriodReceipts } from './receiptsReport';
-import { assertRowLimit, type Report } from './Report';
+import { assertRowLimit, countRows, type Report } from './Report';
 
 /** One row for each project with a cost in the period: that cost, then the project's figures to date. */
 export async function buildJobCostsReport(database: Knex, actor: Actor, query: ReportQuery): Promise<Report> {

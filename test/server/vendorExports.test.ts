@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { addEntry, clockIn, createCompany } from '../support/fixtures';
+import { addPayRate, addWorkDays, getWeekPeriod, issueStatement } from '../support/payrollFixtures';
+import { readCsv } from '../support/readDocuments';
+import { setUpTestServer } from '../support/setUpTestServer';
+
+const WEEK = { from: '2027-01-04', to: '2027-01-10' };
+const server = await setUpTestServer();
+let company;
+beforeEach(async () => void (company = await createCompany(server, { worker: { billRateCents: 10_000 } })));
+
+async function getLines(vendor: string) {
+  return readCsv(String(await company.owner.download(`/exports/${vendor}`, WEEK))).map((row) => row.join());
+}
+const addReceipt = (fields) =>
+  company.worker.post('/receipts', { id: randomUUID(), projectId: company.project.id, ...fields });
+
+describe('Gusto', () => {
+  beforeEach(async () => void (await addWorkDays(company)));
+  const getPreviewRow = async () => (await company.owner.get('/exports/gusto/preview', WEEK)).items[0];
+
+  it('writes each worker’s hours, with zeros in place of empty cells', async () => {
+    expect(await getLines('gusto')).toEqual([
+      'last_name,first_name,gusto_employee_id,regular_hours,overtime_hours,double_overtime_hours,reimbursement',
+      'Ortega,Luis,,40.00,2.00,0.00,0.00',
+    ]);
+  });
+
+  it('uses the payroll names and id', async () => {
+    await company.owner.patch(`/users/${company.worker.id}`, { payrollFirstName: 'José Luis', payrollId: '7K2Q41' });
+
+    expect((await getLines('gusto'))[1]).toBe('Ortega,José Luis,7K2Q41,40.00,2.00,0.00,0.00');
+  });
+
+  it('reimburses the period’s receipts and reports earlier ones', async () => {
+    await addReceipt({ amountCents: 1820, isReimbursable: true });
+    await addReceipt({ amountCents: 500, isReimbursable: true, purchaseDate: '2027-01-03' });
+    await addReceipt({ amountCents: 9900 });
+
+    expect(await getPreviewRow()).toMatchObject({ reimbursementCents: 1820, omittedReimbursementCents: 500 });
+  });
+
+  it('reports a rate change within the period', async () => {
+    await addPayRate(company, 2400, '2027-01-06');
+
+    expect((await getPreviewRow()).hasRateChange).toBe(true);
+  });
+
+  it('reports an adjustment both before and after the period’s statement is issued', async () => {
+    await addWorkDays(company, '2026-12-28', [8]);
+    await issueStatement(company, getWeekPeriod('2026-12-28'));
+    await addWorkDays(company, '2026-12-29', [1]);
+    expect((await getPreviewRow()).adjustmentCents).toBe(2000);
+
+    await issueStatement(company);
+
+    expect((await getPreviewRow()).adjustmentCents).toBe(2000);
+  });
+
+  it('refuses the file while an entry is open', async () => {
+    await clockIn(company, '2027-01-08 17:30');
+
+    await expect(company.owner.get('/exports/gusto', WEEK)).rejects.toMatchObject({ code: 'gusto_export_blocked' });
+  });
+});
+
+describe('QuickBooks', () => {
+  const createInvoice = () =>
+    company.owner.post(`/projects/${company.project.id}/invoices`, { type: 'tm', dueDate: '2027-02-07' });
+  const sendInvoice = async () => company.owner.post(`/invoices/${(await createInvoice()).id}/send`, {});
+  const getItems = async () => (await getLines('quickbooks')).slice(1).map((line) => line.split('repaint,').at(-1));
+
+  it('writes one row for each line, with the invoice’s columns repeated', async () => {
+    await addWorkDays(company, '2027-01-04', [6]);
+    await addReceipt({ amountCents: 8437 });
+    await sendInvoice();
+
+    expect(await getLines('quickbooks')).toEqual([
+      '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Memo,ItemDescription,ItemQuantity,ItemRate,*ItemAmount',
+      expect.stringMatching(/^1,Maple St\. repaint,01\/08\/2027,02\/07\/2027,.+,6,100\.00,600\.00$/),
+      expect.stringMatching(/^1,Maple St\. repaint,01\/08\/2027,02\/07\/2027,.+,1,84\.37,84\.37$/),
+    ]);
+  });
+
+  it('does not write 0.83 hours beside $83.33', async () => {
+    await addEntry(company, '2027-01-04 07:00', '07:50');
+    await sendInvoice();
+
+    expect(await getItems()).toEqual([expect.stringContaining('(0:50 at $100.00),1,83.33,83.33')]);
+  });
+
+  it('writes an invoice with retainage as one net line', async () => {
+    await company.owner.patch(`/projects/${company.project.id}`, { retainagePct: 10 });
+    await addWorkDays(company, '2027-01-04', [6]);
+    await sendInvoice();
+
+    expect(await getItems()).toEqual(['$600.00 billed, $60.00 retainage held,1,540.00,540.00']);
+  });
+
+  it('writes an invoice with a return as one net line', async () => {
+    await addWorkDays(company, '2027-01-04', [6]);
+    await addReceipt({ amountCents: -6325 });
+    await sendInvoice();
+
+    expect(await getItems()).toEqual(['Work and materials, net of returns and credits,1,536.75,536.75']);
+  });
+
+  it('leaves out a credit and names it in the preview', async () => {
+    await addReceipt({ amountCents: -6325 });
+    await sendInvoice();
+
+    expect(await getItems()).toEqual([]);
+    expect((await company.owner.get('/exports/quickbooks/preview', WEEK)).creditNumbers).toEqual([1]);
+  });
+
+  it('leaves out a draft', async () => {
+    await addWorkDays(company, '2027-01-04', [6]);
+    await createInvoice();
+
+    expect(await getItems()).toEqual([]);
+  });
+
+  it('refuses more than 100 invoices', async () => {
+    await addWorkDays(company, '2027-01-04', [6]);
+    const columns =
+      'company_id, project_id, type, language, issue_date, due_date, lines, subtotal_cents, retainage_held_cents, parties, created_at, sent_at';
+    await server.dependencies.database.raw(
+      `insert into invoices (id, number, ${columns})
+       select gen_random_uuid(), generate_series(2, 101), ${columns} from invoices where id = ?`,
+      [(await sendInvoice()).id],
+    );
+
+    await expect(company.owner.get('/exports/quickbooks', WEEK)).rejects.toMatchObject({
+      code: 'quickbooks_too_many_invoices',
+      details: { itemCount: 101 },
+    });
+  });
+});
