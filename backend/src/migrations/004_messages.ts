@@ -14,11 +14,15 @@ export async function up(database: Knex): Promise<void> {
       path text not null,
       created_at timestamptz(3) not null,
       delivered_at timestamptz(3),
+      mailed_at timestamptz(3),
       read_at timestamptz(3),
       foreign key (company_id, user_id) references users (company_id, id) on delete cascade
     );
     create index on notifications (user_id, sequence);
     create index on notifications (user_id) where read_at is null;
+    -- delivered_at is left out: a phone sets it when it refetches, and no screen shows it.
+    create trigger announce_change after update of read_at on notifications
+      for each row execute function announce_change('user_id');
 
     create table mail_deliveries (
       id uuid primary key,

@@ -6,6 +6,7 @@ export interface NotificationRow extends Notification {
   userId: string;
   /** When one of the user's devices confirmed that it received the notification. */
   deliveredAt: string | null;
+  mailedAt: string | null;
 }
 
 declare module 'knex/types/tables' {

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { createTextSchema, idSchema } from './fields';
+import { createPageSchema, MAX_PAGE_SIZE } from './page';
 
 export type NotificationType =
   | 'schedule_changed'
@@ -29,3 +31,18 @@ export const notificationSchema = z.object({
   readAt: z.string().nullable(),
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationPageSchema = createPageSchema(notificationSchema);
+
+export const notificationSummarySchema = z.object({
+  unreadCount: z.number(),
+  /** Recent notifications that no device has shown, oldest first. */
+  undelivered: z.array(notificationSchema),
+});
+export type NotificationSummary = z.infer<typeof notificationSummarySchema>;
+
+export const notificationIdsSchema = z.object({ ids: z.array(idSchema).max(MAX_PAGE_SIZE) });
+
+/** An empty filter selects all of the caller's notifications. */
+export const notificationFilterSchema = notificationIdsSchema.extend({ path: createTextSchema(500) }).partial();
+export type NotificationFilter = z.infer<typeof notificationFilterSchema>;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@finish-tally/core/calendar';
 import type { Language } from '@finish-tally/core/formatting';
 import type { NotificationType } from '@finish-tally/core/schemas/notification';
 import type { Knex } from 'knex';
@@ -15,6 +16,8 @@ export interface NotificationContent {
 
 /** Keeps a notification within the 8,000 bytes of a PostgreSQL NOTIFY payload. */
 const MAX_TEXT_LENGTH = 500;
+/** A notification that no device has confirmed within this time is also sent by mail. */
+const DELIVERY_TIMEOUT_MS = 5 * MINUTE_MS;
 
 function truncateText(text: string): string {
   const characters = Array.from(text);
@@ -33,6 +36,7 @@ async function insertNotifications(
     const text = { title: truncateText(title), body: truncateText(body) };
     await trx('notifications').insert({ id, companyId, userId, type, path, ...text, createdAt: now.toISOString() });
     await enqueueJob(trx, 'pushNotification', { id });
+    await enqueueJob(trx, 'mailNotification', { id }, DELIVERY_TIMEOUT_MS);
   }
 }
 
