@@ -1,4 +1,5 @@
 import { dashboardSchema } from '@finish-tally/core/schemas/dashboard';
+import { notificationSummarySchema } from '@finish-tally/core/schemas/notification';
 import { useQuery } from '@tanstack/react-query';
 import type { SectionName } from '../constants/sections';
 import { useSession } from '../contexts/SessionContext';
@@ -8,8 +9,14 @@ import { getQueryOptions } from '../services/api/getQueryOptions';
 export function useBadgeCounts(): Partial<Record<SectionName, number>> {
   const { api, isOffice } = useSession();
   const { data: dashboard } = useQuery({ ...getQueryOptions(api, '/dashboard', dashboardSchema), enabled: isOffice });
+  const { data: notificationSummary } = useQuery({
+    ...getQueryOptions(api, '/notifications/summary', notificationSummarySchema),
+    // Each synchronization refetches it, so opening a screen need not.
+    staleTime: Infinity,
+  });
   const actionItems = dashboard?.actionItems ?? [];
   return {
+    notifications: notificationSummary?.unreadCount,
     today: actionItems.length,
     'time-fixes': actionItems.filter(({ type }) => type === 'correction_request').length,
   };

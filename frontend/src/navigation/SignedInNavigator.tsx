@@ -17,6 +17,7 @@ import { useColors } from '../hooks/useColors';
 import { useIsDesktop } from '../hooks/useIsDesktop';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import type { FeatureRoutes, SectionRoute, StackRoute } from './routeTypes';
+import { SystemNotificationHandler } from './SystemNotificationHandler';
 
 type DrawerParams = { Main: NavigatorScreenParams<{ Sections: NavigatorScreenParams<ParamListBase> }> };
 
@@ -107,6 +108,7 @@ export function SignedInNavigator({ routes }: { routes: FeatureRoutes[] }): Reac
           {() => <MainNavigator homeSection={homeSection} sections={sections} stackScreens={stackScreens} />}
         </Drawer.Screen>
       </Drawer.Navigator>
+      <SystemNotificationHandler />
     </AppNavigationContainer>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/basics/AppText';
 import { Section } from '../../../components/layouts/Section';
 import { useSession } from '../../../contexts/SessionContext';
+import { useSchedule, useSeenReport } from '../../../hooks/useSchedule';
+import { useToday } from '../../../hooks/useTime';
 import { ClockButton } from './ClockButton';
 import { ClockLayout } from './ClockLayout';
 import { GreetingHero } from './GreetingHero';
@@ -18,6 +20,9 @@ export function ClockedOutView({ snapshot }: { snapshot: ClockSnapshot }): React
   const suggestions = useProjectSuggestions(snapshot);
   const [chosenProjectId, setChosenProjectId] = useState<string>();
   const selected = suggestions.find(({ projectId }) => projectId === chosenProjectId) ?? suggestions[0];
+  const today = useToday();
+  const { data: schedule, dataUpdatedAt } = useSchedule();
+  useSeenReport(schedule?.items.filter(({ date }) => date === today) ?? [], dataUpdatedAt);
 
   const footer = (
     <>

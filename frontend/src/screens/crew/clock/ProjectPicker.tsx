@@ -4,8 +4,8 @@ import { Icon } from '../../../components/basics/Icon';
 import { RowCard } from '../../../components/layouts/Card';
 import { Column } from '../../../components/layouts/Stack';
 import { ListRow } from '../../../components/lists/ListRow';
-import { OptionRow } from '../../../components/lists/OptionRow';
 import { ProjectSheet } from './ProjectSheet';
+import { SuggestionCard } from './SuggestionCard';
 import type { ProjectSuggestion } from './useProjectSuggestions';
 
 const VISIBLE_PROJECT_COUNT = 3;
@@ -27,14 +27,12 @@ export function ProjectPicker({ suggestions, selected, onSelect }: ProjectPicker
     <Column gap={8}>
       <Column gap={8} role="radiogroup" aria-label={t('common.project')}>
         {visible.map((suggestion) => (
-          <RowCard key={suggestion.projectId} isHighlighted={suggestion === selected}>
-            <OptionRow
-              label={suggestion.projectName}
-              description={suggestion.description}
-              isSelected={suggestion === selected}
-              onPress={() => onSelect(suggestion.projectId)}
-            />
-          </RowCard>
+          <SuggestionCard
+            key={suggestion.projectId}
+            suggestion={suggestion}
+            isSelected={suggestion === selected}
+            onPress={() => onSelect(suggestion.projectId)}
+          />
         ))}
       </Column>
       {suggestions.length > VISIBLE_PROJECT_COUNT && (

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { OptionSheet } from '../../../components/modals/OptionSheet';
 import type { ProjectSuggestion } from './useProjectSuggestions';
@@ -22,10 +23,10 @@ export function ProjectSheet({
     if (suggestion) onSelect(suggestion);
   }
 
-  const options = suggestions.map(({ projectId, projectName, description }) => ({
+  const options = suggestions.map(({ projectId, projectName, description, assignment }) => ({
     value: projectId,
     label: projectName,
-    description,
+    description: compact([assignment?.startLabel, description]).join(' · '),
   }));
   return (
     <OptionSheet label={title} options={options} value={selectedProjectId} onChange={selectProject} onClose={onClose} />

@@ -1,0 +1,91 @@
+import { addDays, getWeekday, getWeekRange, type LocalDate } from '@finish-tally/core/calendar';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Button, type Command } from '../../../components/basics/Button';
+import { IconButton } from '../../../components/basics/IconButton';
+import { Screen } from '../../../components/layouts/Screen';
+import { PeriodStepper } from '../../../components/navigation/PeriodStepper';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { useAppNavigation, useOpenPath } from '../../../hooks/useAppNavigation';
+import { useFormat } from '../../../hooks/useFormat';
+import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { useToday } from '../../../hooks/useTime';
+import { DateStrip } from './DateStrip';
+import { DayBoard } from './DayBoard';
+import { useBoard, type Board } from './useBoard';
+import { WEEK_GRID_MIN_WIDTH, WeekGrid } from './WeekGrid';
+
+function NoCrewState(): ReactElement {
+  const { t } = useTranslation();
+  const openPath = useOpenPath();
+  return (
+    <EmptyState
+      icon="account-group-outline"
+      title={t('schedule.noCrewTitle')}
+      message={t('schedule.noCrewMessage')}
+      action={{ label: t('schedule.inviteCrew'), onPress: () => openPath('/crew/invite') }}
+    />
+  );
+}
+
+function TodayButton({ onPress }: Pick<Command, 'onPress'>): ReactElement {
+  const { t } = useTranslation();
+  if (useIsDesktop()) return <Button variant="outlined" label={t('common.today')} onPress={onPress} />;
+  return <IconButton icon="calendar-today" color="onHeader" label={t('schedule.backToToday')} onPress={onPress} />;
+}
+
+export function ScheduleBoardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const isGrid = useWindowDimensions().width >= WEEK_GRID_MIN_WIDTH;
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const date = chosenDate ?? today;
+  // The office plans ahead, so the seven days start today and not with the company week.
+  const week = getWeekRange(date, getWeekday(today));
+  const query = useBoard(week);
+
+  function renderBoard(board: Board): ReactElement {
+    if (board.users.length === 0) return <NoCrewState />;
+    return isGrid ? <WeekGrid board={board} week={week} /> : <DayBoard board={board} date={date} />;
+  }
+
+  const dateStrip = (
+    <DateStrip
+      variant="header"
+      week={week}
+      selectedDates={[date]}
+      markedDates={query.data?.assignments.map((assignment) => assignment.date) ?? []}
+      onPressDate={setChosenDate}
+      onChangeWeek={setChosenDate}
+    />
+  );
+  const accessory = (
+    <>
+      {week.from !== today && <TodayButton onPress={() => setChosenDate(null)} />}
+      {isGrid && (
+        <PeriodStepper
+          label={format.dateRange(week)}
+          onStep={(direction) => setChosenDate(addDays(week.from, 7 * direction))}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={t('sections.schedule')}
+      hero={!isGrid && dateStrip}
+      accessory={accessory}
+      action={{
+        label: t('schedule.assignCrew'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('AssignCrew', { date }),
+      }}
+    >
+      <QueryContent query={query}>{renderBoard}</QueryContent>
+    </Screen>
+  );
+}

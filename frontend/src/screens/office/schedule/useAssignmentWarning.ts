@@ -1,0 +1,10 @@
+import { isDoubleBooked } from '@finish-tally/core/scheduling';
+import type { Assignment } from '@finish-tally/core/schemas/assignment';
+import { useTranslation } from 'react-i18next';
+
+/** Words the problem that the office should fix, if there is one. */
+export function useAssignmentWarning(assignment: Assignment, assignments: Assignment[]): string | null {
+  const { t } = useTranslation();
+  if (isDoubleBooked(assignment, assignments)) return t('schedule.doubleBooked');
+  return assignment.isProjectClosed ? t('schedule.projectClosed') : null;
+}
