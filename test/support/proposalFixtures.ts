@@ -1,8 +1,15 @@
 import { createTestClient } from './createTestClient';
-import type { TestUser } from './fixtures';
+import { createOwner, createProject, generateEmail, type TestUser } from './fixtures';
 
 type ProjectContext = { owner: TestUser; project: { id: string } };
 type SentDocument = { publicToken: string };
+
+/** An owner, the client "Harper family", and their project with a typed contract of $10,000. */
+export async function createContractor(server: { url: string }, ownerFields = {}) {
+  const owner = await createOwner(server, ownerFields);
+  const client = await owner.post('/clients', { name: 'Harper family', email: generateEmail() });
+  return { owner, client, project: await createProject(owner, { clientId: client.id, contractBaseCents: 1_000_000 }) };
+}
 
 export function buildLines(totalCents: number) {
   return [{ description: 'Interior repaint', quantity: 1, unitPriceCents: totalCents }];

@@ -1,6 +1,7 @@
 import type { Proposal, ProposalListQuery, ProposalPage, ProposalSummary } from '@finish-tally/core/schemas/proposal';
 import { omit } from 'es-toolkit';
 import type { Knex } from 'knex';
+import { applySearch } from '../../database/applySearch';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
 import { getToday, type Actor } from '../auth/Actor';
@@ -43,13 +44,7 @@ export async function getProposal(database: Knex, actor: Actor, id: string): Pro
 function querySummaries(database: Knex, actor: Actor, { clientId, search }: ProposalListQuery): Knex.QueryBuilder {
   const query = database.from(database.raw(SUMMARY_SQL, { companyId: actor.companyId, today: getToday(actor) }));
   if (clientId) query.where({ clientId });
-  for (const word of search?.match(/\S+/g) ?? []) {
-    query.whereRaw(
-      "strpos(lower(unaccent(concat_ws(' ', '#' || number, project_name, client_name))), lower(unaccent(?))) > 0",
-      [word],
-    );
-  }
-  return query;
+  return applySearch(query, "concat_ws(' ', '#' || number, project_name, client_name)", search);
 }
 
 /** Newest first. */

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
 import type { ProjectRow } from '../../models/project';
@@ -13,8 +14,8 @@ export async function getContractValueCents(
   { companyId, projectId }: SignableDocument,
 ): Promise<number> {
   const { contractBaseCents } = await getProjectRow(database, companyId, projectId);
-  const amountsCents = await database('changeOrders').where({ projectId, status: 'approved' }).pluck('amountCents');
-  return amountsCents.reduce((totalCents, amountCents) => totalCents + amountCents, contractBaseCents);
+  const changeOrders = await database('changeOrders').where({ projectId, status: 'approved' }).select('amountCents');
+  return contractBaseCents + sumBy(changeOrders, ({ amountCents }) => amountCents);
 }
 
 async function findPayApplicationConflict(database: Knex, projectId: string): Promise<ConflictError | null> {
