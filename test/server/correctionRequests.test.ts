@@ -68,6 +68,17 @@ it('approves with times that the office adjusted', async () => {
   expect(await listCosts()).toEqual([6000, 8000]);
 });
 
+it('keeps the requested times of an adjusted approval', async () => {
+  const path = await requestCorrection('11:00', '15:00');
+
+  await owner.post(`${path}/approve`, { clockIn: toInstant('2027-01-07 12:00') });
+
+  expect(await worker.get(path)).toMatchObject({
+    clockIn: '2027-01-07T18:00:00.000Z',
+    requested: { clockIn: '2027-01-07T17:00:00.000Z' },
+  });
+});
+
 it('refuses a second pending request for one entry', async () => {
   await requestCorrection('08:00', '13:00', { timeEntryId: entry.id });
 

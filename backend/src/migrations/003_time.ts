@@ -100,6 +100,7 @@ export async function up(database: Knex): Promise<void> {
       user_id uuid not null,
       time_entry_id uuid,
       original jsonb,
+      requested jsonb,
       project_id uuid not null,
       clock_in timestamptz(3) not null,
       clock_out timestamptz(3) not null check (clock_out > clock_in),

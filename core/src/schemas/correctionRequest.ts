@@ -13,6 +13,8 @@ export const correctionRequestSchema = z.object({
   timeEntryId: z.string().nullable(),
   /** The entry as it was when the request was made. */
   original: timeEntrySnapshotSchema.nullable(),
+  /** What the worker asked for, when the office approved other times or another project. */
+  requested: timeEntrySnapshotSchema.omit({ note: true }).nullable(),
   projectId: z.string(),
   projectName: z.string(),
   clockIn: z.string(),

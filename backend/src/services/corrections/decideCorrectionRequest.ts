@@ -4,6 +4,7 @@ import type {
   CorrectionRequest,
 } from '@finish-tally/core/schemas/correctionRequest';
 import type { TimeEntryInput } from '@finish-tally/core/schemas/timeEntry';
+import { pick } from 'es-toolkit/object';
 import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
 import type { CorrectionRequestRow } from '../../models/correctionRequest';
@@ -68,7 +69,9 @@ export async function approveCorrectionRequest(
 
   const { projectId = request.projectId, clockIn = request.clockIn, clockOut = request.clockOut } = approval;
   const timeEntryId = await applyCorrection(trx, actor, request, { projectId, clockIn, clockOut });
-  return recordDecision(trx, actor, id, { ...approval, timeEntryId, status: 'approved' });
+  const isAdjusted = projectId !== request.projectId || clockIn !== request.clockIn || clockOut !== request.clockOut;
+  const requested = isAdjusted ? pick(request, ['projectName', 'clockIn', 'clockOut']) : null;
+  return recordDecision(trx, actor, id, { ...approval, timeEntryId, requested, status: 'approved' });
 }
 
 export async function declineCorrectionRequest(

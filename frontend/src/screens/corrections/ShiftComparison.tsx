@@ -40,6 +40,7 @@ export function ShiftComparison({ request }: { request: CorrectionRequest }): Re
   return (
     <>
       <SnapshotCard title={t('timeFixes.before')} snapshot={request.original} />
+      {request.requested && <SnapshotCard title={t('timeFixes.askedFor')} snapshot={request.requested} />}
       <SnapshotCard
         title={t(request.status === 'approved' ? 'timeFixes.approvedAs' : 'timeFixes.askedFor')}
         snapshot={request}
