@@ -33,6 +33,7 @@ export class ClockService implements SessionService {
   /** The outcome of the latest location request. */
   readonly locationStore = createStore<{ status?: LocationResult['status'] }>(() => ({}));
   private readonly mutex = new Mutex();
+  private readonly stopController = new AbortController();
   private lastTapMs = -Infinity;
 
   constructor(
@@ -55,6 +56,7 @@ export class ClockService implements SessionService {
 
   stop(): void {
     this.queue.stop();
+    this.stopController.abort();
   }
 
   getEntries(): ClockEntry[] {
@@ -111,15 +113,17 @@ export class ClockService implements SessionService {
   }
 
   private async attachLocation({ startedEntry, endedEntry }: TapResult): Promise<void> {
-    const result = await withTimeout(() => this.scope.location.getCurrentLocation(), LOCATION_TIMEOUT_MS).catch(
-      (): LocationResult => ({ status: 'unavailable' }),
-    );
+    const { signal } = this.stopController;
+    const result = await withTimeout(() => this.scope.location.getCurrentLocation(), LOCATION_TIMEOUT_MS, {
+      signal,
+    }).catch((): LocationResult => ({ status: 'unavailable' }));
     this.locationStore.setState({ status: result.status });
     if (result.status !== 'located') return;
 
     const { latitude, longitude, accuracyM } = result.coordinates;
     await this.runExclusively((entries) => {
-      const ended = entries.find(({ id }) => id === endedEntry?.id);
+      // An entry whose clock-out was rejected is open again, and takes the location of its next clock-out.
+      const ended = entries.find(({ id, clockOut }) => id === endedEntry?.id && clockOut !== null);
       const started = entries.find(({ id }) => id === startedEntry?.id);
       const payloads = compact([
         ended && { ...toQueuedEntry(ended), outLat: latitude, outLng: longitude, outAccuracyM: accuracyM },

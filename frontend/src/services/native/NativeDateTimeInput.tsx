@@ -15,9 +15,9 @@ import type { DateTimeInputProps } from '../deviceInterfaces';
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 function toPickerDate({ mode, value }: DateTimeInputProps): Date {
-  if (!value) return new Date();
+  const text = value || lightFormat(new Date(), VALUE_FORMATS[mode]);
   // Noon exists on every date, and every time exists on January 15.
-  return new Date(mode === 'date' ? `${value}T12:00:00` : `2020-01-15T${value}:00`);
+  return new Date(mode === 'date' ? `${text}T12:00:00` : `2020-01-15T${text}:00`);
 }
 
 /** A dialog on Android, and a sheet on iOS. */
