@@ -34,6 +34,13 @@
   text-align: center;
 }
 
+.status-code {
+  order: -1;
+  color: var(--primary);
+  font-size: 4rem;
+  font-weight: 800;
+  line-height: 1;
+}
 .invite-code {
   display: grid;
   padding: 12px;
@@ -49,9 +56,6 @@
 }
 
 /* Shows the rule of the selected state without a script. */
-.overtime-rules {
-  margin-top: -16px;
-}
 .overtime-rules p {
   display: none;
   margin-top: 8px;

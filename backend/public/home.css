@@ -10,6 +10,7 @@ h1 {
 h2 {
   font-size: clamp(1.75rem, 3.5vw, 2.5rem);
   letter-spacing: -0.01em;
+  text-wrap: balance;
 }
 ul,
 figure {

@@ -53,12 +53,23 @@
   text-decoration: underline;
 }
 
+.select-input,
+.password-input {
+  position: relative;
+}
+.field .select-input select {
+  padding-right: 40px;
+  appearance: none;
+}
+.select-input::after {
+  position: absolute;
+  top: 19px;
+  right: 18px;
+  pointer-events: none;
+}
 .field input[readonly] {
   border-color: var(--divider);
   background: var(--background);
-}
-.password-input {
-  position: relative;
 }
 .field .password-input input {
   padding-right: 80px;
@@ -103,7 +114,8 @@ summary small {
 summary::-webkit-details-marker {
   display: none;
 }
-summary::after {
+summary::after,
+.select-input::after {
   content: '';
   flex: none;
   width: 9px;

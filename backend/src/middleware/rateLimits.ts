@@ -17,8 +17,6 @@ const RATE_LIMITS = {
   accountMailByUser: { points: 20, duration: 60 * 60 },
   archiveByCompany: { points: 10, duration: 60 * 60 },
   publicDocumentByAddress: { points: 300, duration: 15 * 60 },
-  clientResponseByAddress: { points: 30, duration: 15 * 60 },
-  clientPdfByAddress: { points: 30, duration: 15 * 60 },
 };
 type RateLimitName = keyof typeof RATE_LIMITS;
 

@@ -35,5 +35,5 @@ export const sendErrorPage: ErrorPageSender = (request, response, error) => {
     return;
   }
   const pageName = getPageName(error);
-  sendPage(request, response, 'error', { pageName, actionPath: ACTION_PATHS[pageName] ?? '/' });
+  sendPage(request, response, 'error', { pageName, status: error.status, actionPath: ACTION_PATHS[pageName] ?? '/' });
 };
