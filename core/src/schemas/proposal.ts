@@ -81,14 +81,13 @@ export const proposalSchema = signableSchema.extend({
 export type Proposal = z.infer<typeof proposalSchema>;
 
 export const proposalPageSchema = createPageSchema(proposalSummarySchema).extend({
-  /** Covers every proposal that matches the search, whatever its page. */
+  /** Covers every proposal of the company, whatever the search or page. An empty group is omitted. */
   groups: z.array(z.object({ group: z.enum(PROPOSAL_GROUPS), count: z.number(), totalCents: z.number() })),
 });
 export type ProposalPage = z.infer<typeof proposalPageSchema>;
 
 export const proposalListQuerySchema = pageQuerySchema.extend({
   group: z.enum(PROPOSAL_GROUPS).optional(),
-  clientId: idSchema.optional(),
   /** Matches the number, the project's name or the client's name. */
   search: createTextSchema(MAX_NAME_LENGTH).optional(),
 });

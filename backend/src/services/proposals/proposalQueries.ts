@@ -9,7 +9,7 @@ import { isExpired } from '../signatures/documentViews';
 import { getRelatedFields, isAwaitingSignature, type ProposalDocument } from '../signatures/signableDocuments';
 
 const SUMMARY_SQL = `(
-  select proposals.id, project_id, number, total_cents, proposals.client_id, proposals.created_at, sent_at, opened_at,
+  select proposals.id, project_id, number, total_cents, proposals.created_at, sent_at, opened_at,
     projects.name as project_name, clients.name as client_name,
     case when proposals.status in ('sent', 'opened') and valid_until < :today then 'expired'
       else proposals.status end as status
@@ -41,19 +41,18 @@ export async function getProposal(database: Knex, actor: Actor, id: string): Pro
   };
 }
 
-function querySummaries(database: Knex, actor: Actor, { clientId, search }: ProposalListQuery): Knex.QueryBuilder {
-  const query = database.from(database.raw(SUMMARY_SQL, { companyId: actor.companyId, today: getToday(actor) }));
-  if (clientId) query.where({ clientId });
-  return applySearch(query, "concat_ws(' ', '#' || number, project_name, client_name)", search);
+function querySummaries(database: Knex, actor: Actor): Knex.QueryBuilder {
+  return database.from(database.raw(SUMMARY_SQL, { companyId: actor.companyId, today: getToday(actor) }));
 }
 
 /** Newest first. */
 export async function listProposals(database: Knex, actor: Actor, filter: ProposalListQuery): Promise<ProposalPage> {
-  const query = querySummaries(database, actor, filter);
+  const query = querySummaries(database, actor);
+  applySearch(query, "concat_ws(' ', '#' || number, project_name, client_name)", filter.search);
   if (filter.group) query.whereRaw(`${GROUP_SQL} = ?`, [filter.group]);
   const page = await fetchPage<ProposalSummary>(query, filter, { table: 'summaries', sortKey: 'number' });
 
-  const groups = await querySummaries(database, actor, filter)
+  const groups = await querySummaries(database, actor)
     .groupBy('group')
     .select<ProposalPage['groups']>(database.raw(`${GROUP_SQL} as "group", count(*), sum(total_cents) as total_cents`));
   return { ...page, groups };

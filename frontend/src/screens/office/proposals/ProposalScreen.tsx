@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Command } from '../../../components/basics/Button';
+import { LoadingScreen } from '../../../components/states/LoadingScreen';
+import { useSession } from '../../../contexts/SessionContext';
+import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
+import { ContractNotice } from './ContractNotice';
+import { ProposalContent } from './ProposalContent';
+import { DocumentScreen } from './signing/DocumentScreen';
+import { isLocked } from './signing/SignableDocument';
+import { useProposal } from './useProposal';
+
+export function ProposalScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isReadOnly } = useSession();
+  const navigation = useAppNavigation();
+  const { proposalId } = useRouteParams<'Proposal'>();
+  const query = useProposal(proposalId);
+  const proposal = query.data;
+  if (!proposal) return <LoadingScreen title={t('proposals.proposal')} query={query} />;
+
+  const duplicateItem: Command = {
+    label: t('proposals.duplicate'),
+    icon: 'content-copy',
+    disabled: isReadOnly,
+    onPress: () => navigation.navigate('NewProposal', { sourceId: proposalId }),
+  };
+  return (
+    <DocumentScreen
+      document={{ ...proposal, kind: 'proposal', path: `/proposals/${proposalId}` }}
+      query={query}
+      onEdit={() => navigation.navigate('EditProposal', { proposalId })}
+      extraMenuItems={[duplicateItem]}
+      notice={!isLocked(proposal) && <ContractNotice projectId={proposal.projectId} proposalId={proposalId} />}
+    >
+      <ProposalContent proposal={proposal} />
+    </DocumentScreen>
+  );
+}

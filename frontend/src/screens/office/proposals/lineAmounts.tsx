@@ -1,0 +1,33 @@
+import { formatMoney } from '@finish-tally/core/formatting';
+import { calculateProposalTotalCents } from '@finish-tally/core/proposalTotals';
+import type { ProposalFields, ProposalLine } from '@finish-tally/core/schemas/proposal';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/basics/AppText';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { DetailRow } from '../../../components/lists/DetailRow';
+
+export type ProposalControl = Control<ProposalFields, unknown>;
+
+/** Gives a dash while a quantity is blank or a field's text is not a number. */
+function formatTotal(lines: ProposalLine[]): string {
+  const isComplete = lines.every((line) => Number.isFinite(line.quantity) && Number.isFinite(line.unitPriceCents));
+  return isComplete ? formatMoney(calculateProposalTotalCents(lines)) : '—';
+}
+
+export function LineAmount({ control, index }: { control: ProposalControl; index: number }): ReactElement {
+  const lines = useWatch({ control, name: 'lines' });
+  return <AppText variant="strong">{formatTotal(lines.slice(index, index + 1))}</AppText>;
+}
+
+export function ProposalTotal({ control }: { control: ProposalControl }): ReactElement {
+  const { t } = useTranslation();
+  const lines = useWatch({ control, name: 'lines' });
+  const { errors } = useFormState({ control });
+  return (
+    <FieldFrame errorMessage={errors.lines?.message ?? errors.lines?.root?.message}>
+      <DetailRow isTotal label={t('common.total')} value={formatTotal(lines)} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+import { AppText } from '../../../../components/basics/AppText';
+import { Button } from '../../../../components/basics/Button';
+import { Card } from '../../../../components/layouts/Card';
+import { Column, Row } from '../../../../components/layouts/Stack';
+import { useSession } from '../../../../contexts/SessionContext';
+import { useAction } from '../../../../hooks/useAction';
+import { QrCode } from './QrCode';
+
+export function SignInPersonCard({ publicToken }: { publicToken: string }): ReactElement {
+  const { t } = useTranslation();
+  const url = `${useSession().publicUrl}/p/${publicToken}`;
+  const openPage = useAction(() => Linking.openURL(url));
+  return (
+    <Card>
+      <Row wrap gap={4} justify="center">
+        <Column gap={4} style={styles.text}>
+          <AppText role="heading" aria-level={2} variant="strong">
+            {t('signing.qrTitle')}
+          </AppText>
+          <AppText variant="secondary">{t('signing.qrMessage')}</AppText>
+        </Column>
+        <QrCode text={url} label={t('signing.qrLabel')} />
+      </Row>
+      <Button variant="tonal" icon="draw" label={t('signing.signHere')} onPress={openPage.run} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
