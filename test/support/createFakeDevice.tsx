@@ -1,4 +1,6 @@
+import { Blob } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
+import { useEffect, useImperativeHandle } from 'react';
 import { TextInput, View } from 'react-native';
 
 function createListeners() {
@@ -12,6 +14,34 @@ function createListeners() {
   };
 }
 
+/** A stored photo's URI is its file name. */
+function createFakePhotos(state) {
+  return {
+    pickPhoto: async () => 'gallery',
+    async storePhoto() {
+      const fileName = `${randomUUID()}.jpg`;
+      state.storedPhotos.set(fileName, state.nextPhoto);
+      return fileName;
+    },
+    getPhotoUri: async (fileName) => (state.storedPhotos.has(fileName) ? fileName : null),
+    async appendPhoto(form, fieldName, uri) {
+      form.append(fieldName, new Blob([state.storedPhotos.get(uri) ?? state.nextPhoto]), 'photo');
+    },
+    deletePhoto: async (fileName) => void state.storedPhotos.delete(fileName),
+  };
+}
+
+function createFakeCamera(state) {
+  return {
+    requestPermission: async () => state.isCameraAllowed,
+    Preview({ ref, isTorchOn, onReady }) {
+      useImperativeHandle(ref, () => ({ takePhoto: async () => 'camera' }));
+      useEffect(onReady, [onReady]);
+      return <View accessible aria-label={`Camera with the torch ${isTorchOn ? 'on' : 'off'}`} />;
+    },
+  };
+}
+
 /** Stand-ins for a phone's hardware and system. Tests read and set `state`, which outlives a restart of the app. */
 export function createFakeDevice() {
   const networkListeners = createListeners();
@@ -21,6 +51,10 @@ export function createFakeDevice() {
     token: null,
     storedValues: new Map<string, string>(),
     location: { status: 'located', coordinates: { latitude: 39.7589, longitude: -84.1916, accuracyM: 10 } },
+    isCameraAllowed: true,
+    /** The bytes that the camera or the gallery delivers. */
+    nextPhoto: Buffer.alloc(0),
+    storedPhotos: new Map<string, Buffer>(),
     shownNotifications: [],
     scheduledNotifications: [],
     sharedLinks: [],
@@ -55,6 +89,8 @@ export function createFakeDevice() {
       replaceScheduledNotifications: async (notifications) => void (state.scheduledNotifications = notifications),
       onOpen: openListeners.add,
     },
+    photos: createFakePhotos(state),
+    camera: createFakeCamera(state),
     sharing: {
       shareLink: async (link) => (state.sharedLinks.push(link), 'shared'),
       shareFile: async (file) => void state.sharedFiles.push(file),
