@@ -39,6 +39,13 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="pluck"] > Literal[value=/[A-Z][^.]*$/]',
+          message: 'Knex plucks before it maps column names, so a camelCase column yields undefined. Use select.',
+        },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

@@ -9,6 +9,7 @@ import { createInboxApp } from './mailbox/createInboxApp';
 import { startMailbox } from './mailbox/startMailbox';
 import { seedCompany } from './seed/seedCompany';
 import { allowCrossOrigin } from './server/allowCrossOrigin';
+import { createRecordingPushSender } from './server/createRecordingPushSender';
 import { createDatabaseIfMissing } from './server/databaseAdministration';
 import {
   DASHBOARD_BUNDLER_PORT,
@@ -47,6 +48,7 @@ runEntryPoint(async () => {
   createInboxApp(mailbox).listen(MAILBOX_HTTP_PORT, 'localhost');
 
   const dependencies = createDependencies(settings);
+  dependencies.pushSender = createRecordingPushSender(dependencies.pushSender);
   const server = await startServer(dependencies, allowCrossOrigin(dashboardProxy, createApp(dependencies)));
   if (!(await dependencies.database('companies').first('id'))) {
     console.log('Creating the sample company…');

@@ -5,6 +5,7 @@ import { toSinglePage } from '../database/fetchPage';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { requireOffice } from '../middleware/roles';
+import { listCostWeeks } from '../services/projects/listCostWeeks';
 import { createProject, updateProject } from '../services/projects/projectChanges';
 import { getProject, listProjects } from '../services/projects/projectQueries';
 import { listProjectOptions } from '../services/projects/projectRows';
@@ -27,6 +28,11 @@ export function createProjectsRouter({ database }: Dependencies): Router {
   router.get('/projects/:id', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     response.json(await getProject(database, getActor(request), id));
+  });
+
+  router.get('/projects/:id/cost-weeks', requireOffice, async (request, response) => {
+    const { id } = idParamsSchema.parse(request.params);
+    response.json(toSinglePage(await listCostWeeks(database, getActor(request), id)));
   });
 
   router.patch('/projects/:id', requireOffice, async (request, response) => {

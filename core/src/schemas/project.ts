@@ -25,6 +25,8 @@ export const projectOptionSchema = z.object({
 });
 export type ProjectOption = z.infer<typeof projectOptionSchema>;
 
+export const projectOptionPageSchema = createPageSchema(projectOptionSchema);
+
 export const projectSchema = projectOptionSchema.extend({
   clientId: z.string().nullable(),
   clientName: z.string().nullable(),
@@ -86,3 +88,9 @@ export const projectInputSchema = projectPatchSchema
   .omit({ status: true })
   .extend({ id: idSchema.optional(), name: nameSchema });
 export type ProjectInput = z.infer<typeof projectInputSchema>;
+
+/** A project's costs from its start to the end of one company week. `laborCents` includes burden. */
+const costWeekSchema = z.object({ weekStartDate: z.string(), laborCents: z.number(), materialsCents: z.number() });
+export type CostWeek = z.infer<typeof costWeekSchema>;
+
+export const costWeekPageSchema = createPageSchema(costWeekSchema);

@@ -1,6 +1,6 @@
 import { clientPageSchema, type Client } from '@finish-tally/core/schemas/client';
-import { createPageSchema, type Page } from '@finish-tally/core/schemas/page';
-import { projectOptionSchema } from '@finish-tally/core/schemas/project';
+import type { Page } from '@finish-tally/core/schemas/page';
+import { projectOptionPageSchema } from '@finish-tally/core/schemas/project';
 import { userPageSchema, type User } from '@finish-tally/core/schemas/user';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../contexts/SessionContext';
@@ -12,8 +12,6 @@ export interface Option<Value = string> {
   label: string;
   description?: string | null;
 }
-
-const projectOptionPageSchema = createPageSchema(projectOptionSchema);
 
 export function useUsers(): QueryState<Page<User>> {
   return useApiQuery('/users', userPageSchema);

@@ -88,6 +88,14 @@ export async function getProject(database: Knex, actor: Actor, id: string): Prom
   return toProject(row, await priceOpenEntries(database, actor, { projectId: id }));
 }
 
+export async function listProjectsByIds(database: Knex, actor: Actor, ids: string[]): Promise<Project[]> {
+  const rows = await selectCosts(queryProjects(database, actor.companyId))
+    .whereIn('projects.id', ids)
+    .select<ProjectCostRow[]>();
+  const openCosts = await priceOpenEntries(database, actor);
+  return rows.map((row) => toProject(row, openCosts));
+}
+
 /** Newest first. The counts cover every project that matches the search, whatever its status or page. */
 export async function listProjects(database: Knex, actor: Actor, filter: ProjectListQuery): Promise<ProjectPage> {
   const query = selectCosts(queryProjects(database, actor.companyId, filter.search));

@@ -12,6 +12,8 @@ const NUMBER_KINDS = {
   money: { parseText: parseMoney, formatValue: formatMoney },
   decimal: { parseText: parseDecimal, formatValue: formatNumber },
   percentage: { parseText: parseDecimal, formatValue: formatNumber },
+  /** A document number, which has no thousands separator. */
+  identifier: { parseText: parseDecimal, formatValue: String },
 };
 
 interface NumberFieldProps<Values extends FieldValues, Output>

@@ -1,3 +1,76 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = { errors: {} };
+export const settings: typeof english = {
+  settings: {
+    company: 'Tu empresa',
+    editDetails: 'Editar datos',
+    letterhead: 'Nombre y contacto',
+    letterheadHint: 'Aparece en cada página, correo y PDF.',
+    noDetails: 'Aún sin dirección ni teléfono',
+    companyName: 'Nombre de la empresa',
+    licenseNumber: 'N.º de licencia',
+    logo: 'Logo de la empresa',
+    addLogo: 'Agregar tu logo',
+    changeLogo: 'Cambiar logo',
+    removeLogoTitle: '¿Quitar tu logo?',
+    removeLogoMessage: 'Los documentos nuevos mostrarán tus iniciales.',
+    documents: 'Presupuestos y facturas (opcional)',
+    defaultTerms: 'Condiciones habituales',
+    paymentInstructions: 'Cómo te pagan',
+    nextInvoiceNumber: 'Número de la próxima factura',
+    nextInvoiceNumberHint: 'Se saltan los números que ya usaste.',
+    payRules: 'Reglas de pago',
+    editRules: 'Editar reglas',
+    workweek: 'Semana de trabajo',
+    timeZone: 'Zona horaria',
+    weekStart: 'La semana empieza el',
+    overtimeRule: 'Regla de horas extra',
+    overtimeSummary: '{{multiplier}}× tras {{hours}}h',
+    overtimeStartsOn: 'Estos ajustes de horas extra empiezan el {{date}}.',
+    threshold: 'Horas normales por semana',
+    thresholdHint: 'La ley federal exige pagar extra después de 40.',
+    multiplier: 'Factor de horas extra',
+    multiplierHint: '1.5 es tiempo y medio.',
+    jobCosts: 'Costos de los trabajos',
+    burden: 'Impuestos y seguro',
+    burdenHint: 'Se suma a la mano de obra en los costos. Tu cuadrilla nunca lo ve.',
+    repricesEverything: 'Aún no has emitido talones de pago, así que un cambio aquí recalcula todas las horas.',
+    appliesNextWeek:
+      'Ya emitiste talones de pago: la semana de trabajo queda fija y los cambios de horas extra empiezan la próxima semana.',
+    rules: {
+      federal: {
+        name: 'Federal',
+        description: 'Horas extra solo por semana. Vale para casi todos los estados.',
+      },
+      california: {
+        name: 'California',
+        description: 'También tras 8 horas en un día y el séptimo día seguido, con tiempo doble tras 12.',
+      },
+      alaska: {
+        name: 'Alaska',
+        description: 'También tras 8 horas en un día.',
+      },
+      nevada: {
+        name: 'Nevada',
+        description: 'También tras 8 horas en 24, para tarifas menores de $18.00.',
+      },
+      colorado: {
+        name: 'Colorado',
+        description: 'También tras 12 horas en un día o seguidas.',
+      },
+    },
+    zones: {
+      'America/New_York': 'Este',
+      'America/Chicago': 'Centro',
+      'America/Denver': 'Montaña',
+      'America/Phoenix': 'Arizona',
+      'America/Los_Angeles': 'Pacífico',
+      'America/Anchorage': 'Alaska',
+      'Pacific/Honolulu': 'Hawái',
+      'America/Puerto_Rico': 'Puerto Rico',
+    },
+  },
+  errors: {
+    calendar_fixed: 'La zona horaria y el inicio de la semana no cambian después de emitir un talón de pago.',
+  },
+};

@@ -14,6 +14,7 @@ import { useChangeOrdersTab } from '../changeOrders/useChangeOrdersTab';
 import { ProjectBillingCard } from '../invoices/ProjectBillingCard';
 import { useInvoicesTab } from '../invoices/useInvoicesTab';
 import { useReceiptsTab } from '../receipts/useReceiptsTab';
+import { CostChartCard } from './CostChartCard';
 import { ProjectCostCard } from './ProjectCostCard';
 import { ProjectHero } from './ProjectHero';
 import { useEntriesTab } from './useEntriesTab';
@@ -36,6 +37,7 @@ function ProjectDetail({ project, activeTab }: { project: Project; activeTab: st
         <ProjectCostCard project={project} />
         <Column>
           <ProjectBillingCard project={project} />
+          <CostChartCard project={project} />
         </Column>
       </ResponsiveColumns>
       <Tabs

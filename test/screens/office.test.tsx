@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, launchAs, pressControl } from '../support/createTestPhone';
+import { addEntry, clockIn, createCompany, createOwner } from '../support/fixtures';
+import { forkTestServer } from '../support/forkTestServer';
+
+const server = forkTestServer();
+
+it('leads a new company to a project made from just a name', async () => {
+  await launchAs(await createOwner(server));
+
+  await pressControl(/Create a project/);
+  await fillField('Project name', 'Birch Ave. trim');
+  await pressControl('Create project');
+
+  expect(await screen.findByRole('heading', { name: 'Birch Ave. trim' })).toBeOnTheScreen();
+});
+
+it('opens the time log of a person on the clock from their cost so far', async () => {
+  const company = await createCompany(server);
+  await clockIn(company, '2027-01-08 16:00');
+  await launchAs(company.owner);
+
+  await pressControl(/Luis Ortega.*\$40\.00/);
+
+  expect(await screen.findByLabelText('Est. gross: $40.00')).toBeOnTheScreen();
+});
+
+describe('the project form', () => {
+  let phone;
+  beforeEach(async () => {
+    const company = await createCompany(server);
+    await addEntry(company, '2027-01-04 07:00', '17:00');
+    phone = await launchAs(company.owner, `/projects/${company.project.id}`);
+    await pressControl('More options');
+    await pressControl('Edit project', 'menuitem');
+  });
+
+  it('shows the new margin once a contract is saved', async () => {
+    await fillField('Contract amount', '$1,250.5');
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('Margin so far: $1,050.50')).toBeOnTheScreen();
+  });
+
+  it('puts a message under an ambiguous amount', async () => {
+    await fillField('Contract amount', '12,50');
+    await pressControl('Save');
+
+    expect(await screen.findByText('Enter an amount like 1,250.50.')).toBeOnTheScreen();
+  });
+
+  it('keeps what was typed when saving fails', async () => {
+    await fillField('Address', '418 Maple St');
+    await phone.setOnline(false);
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Can’t reach Finish Tally/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('418 Maple St')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding changes', async () => {
+    await fillField('Address', '418 Maple St');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('creates a client from a typed name', async () => {
+    await pressControl('Client');
+    await fillField('Search, or type a new name', 'Harper family');
+    await pressControl(/Add “Harper family”/);
+
+    expect(await screen.findByRole('button', { name: 'Client: Harper family' })).toBeOnTheScreen();
+  });
+});
+
+it('changes the overtime rule in Settings', async () => {
+  await launchAs(await createOwner(server), '/settings');
+
+  await pressControl('Edit rules');
+  await pressControl('Overtime rule: Federal');
+  await pressControl(/California/, 'radio');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('group', { name: 'Overtime rule: California' })).toBeOnTheScreen();
+});
