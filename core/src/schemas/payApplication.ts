@@ -79,6 +79,7 @@ export type PayApplicationListQuery = z.infer<typeof payApplicationListQuerySche
 export const nextPayApplicationSchema = basisSchema.extend({
   ...retainageRatesSchema.shape,
   number: z.number(),
+  isScheduleComplete: z.boolean(),
   previousPeriodEnd: z.string().nullable(),
   draft: payApplicationSchema.nullable(),
 });

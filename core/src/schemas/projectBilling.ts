@@ -10,7 +10,7 @@ export const projectBillingSchema = z.object({
   /** Negative when the project is overbilled. */
   remainingCents: z.number(),
   paidCents: z.number(),
-  /** Held by the opening balance and sent invoices, less all releases. */
+  /** Held by the opening balance and all invoices, less all releases. */
   retainageHeldCents: z.number(),
   invoiceCount: z.number(),
   percentageDrawCount: z.number(),

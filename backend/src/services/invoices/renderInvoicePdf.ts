@@ -1,0 +1,17 @@
+import type { Dependencies } from '../../dependencies';
+import type { Download } from '../../documents/Download';
+import { getLetterhead } from '../companies/branding';
+import { buildInvoiceDocument } from './buildInvoiceDocument';
+import { INVOICE_LABELS } from './invoiceLabels';
+import { getCurrentParties, getInvoiceRow } from './invoiceRows';
+
+export async function renderInvoicePdf(dependencies: Dependencies, companyId: string, id: string): Promise<Download> {
+  const { database, documentRenderer } = dependencies;
+  const invoice = await getInvoiceRow(database, companyId, id);
+  const parties = invoice.parties ?? (await getCurrentParties(database, companyId, invoice.projectId));
+  const { logo } = await getLetterhead(dependencies, companyId);
+  return {
+    fileName: `${INVOICE_LABELS[invoice.language].invoice} ${invoice.number} - ${parties.company.name}.pdf`,
+    content: await documentRenderer.renderPdf(buildInvoiceDocument(invoice, parties, logo)),
+  };
+}
