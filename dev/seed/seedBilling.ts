@@ -9,7 +9,6 @@ import { addDays } from '@finish-tally/core/calendar';
 import type { InvoiceInput } from '@finish-tally/core/schemas/invoiceInput';
 import { backdateActor, type SeedContext, type SeedProjectName } from './SeedContext';
 
-const FIRST_INVOICE_NUMBER = 1038;
 const PAYMENT_TERM_DAYS = 14;
 
 const OAKVIEW_SCHEDULE = [
@@ -44,9 +43,13 @@ async function seedInvoices({ trx, actors, projectIds }: SeedContext): Promise<v
   const depositId = await addSentInvoice('maple', 19, { type: 'draw', amountCents: 300_000, note: 'Deposit.' });
   await recordPayment(trx, backdateActor(actors.pat, 17), depositId, { note: 'Check 2214' });
 
-  await addSentInvoice('unit12', 10, { type: 'tm' });
+  await addSentInvoice('unit12', 4, { type: 'tm' });
 
-  const progressId = await addSentInvoice('maple', 5, { type: 'draw', amountCents: 600_000, note: 'Walls and ceilings are done.' });
+  const progressId = await addSentInvoice('maple', 4, {
+    type: 'draw',
+    amountCents: 600_000,
+    note: 'Walls and ceilings are done.',
+  });
   await recordPayment(trx, backdateActor(actors.pat, 2), progressId, { amountCents: 200_000, note: 'Check 2231' });
 }
 
@@ -56,17 +59,18 @@ async function seedPayApplications({ trx, actors, projectIds }: SeedContext): Pr
     const actor = backdateActor(actors.pat, daysAgo);
     const rows = schedule.rows.flatMap(({ id }, index) => {
       const currentWorkCents = workCents[index];
-      return currentWorkCents === undefined ? [] : { rowId: id, currentWorkCents, storedMaterialsCents: storedCents[index] };
+      return currentWorkCents === undefined
+        ? []
+        : { rowId: id, currentWorkCents, storedMaterialsCents: storedCents[index] };
     });
     const { id } = await createPayApplication(trx, actor, projectIds.oakview, { periodEnd: getToday(actor), rows });
     const { invoiceId } = await issuePayApplication(trx, actor, id);
-    if (invoiceId && paidDaysAgo) await recordPayment(trx, backdateActor(actors.pat, paidDaysAgo), invoiceId, { note: 'ACH' });
+    if (invoiceId && paidDaysAgo)
+      await recordPayment(trx, backdateActor(actors.pat, paidDaysAgo), invoiceId, { note: 'ACH' });
   }
 }
 
 export async function seedBilling(context: SeedContext): Promise<void> {
-  const { trx, actors } = context;
-  await trx('companies').where({ id: actors.maria.companyId }).update({ nextInvoiceNumber: FIRST_INVOICE_NUMBER });
   await seedInvoices(context);
   await seedPayApplications(context);
 }

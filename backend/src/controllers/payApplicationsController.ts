@@ -1,13 +1,25 @@
 import { idParamsSchema } from '@finish-tally/core/schemas/fields';
-import { payApplicationInputSchema, payApplicationIssueSchema, payApplicationListQuerySchema } from '@finish-tally/core/schemas/payApplication';
+import {
+  payApplicationInputSchema,
+  payApplicationIssueSchema,
+  payApplicationListQuerySchema,
+} from '@finish-tally/core/schemas/payApplication';
 import { scheduleOfValuesInputSchema } from '@finish-tally/core/schemas/scheduleOfValues';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { requireOffice } from '../middleware/roles';
-import { createPayApplication, deletePayApplication, updatePayApplication } from '../services/payApplications/payApplicationDrafts';
+import {
+  createPayApplication,
+  deletePayApplication,
+  updatePayApplication,
+} from '../services/payApplications/payApplicationDrafts';
 import { renderPayApplicationPdf, renderPayApplicationWorkbook } from '../services/payApplications/payApplicationFiles';
-import { getNextPayApplication, getPayApplication, listPayApplications } from '../services/payApplications/payApplicationQueries';
+import {
+  getNextPayApplication,
+  getPayApplication,
+  listPayApplications,
+} from '../services/payApplications/payApplicationQueries';
 import { issuePayApplication, voidPayApplication } from '../services/payApplications/payApplicationTransitions';
 import { getScheduleOfValues, saveScheduleOfValues } from '../services/payApplications/scheduleOfValues';
 import { sendDownload } from './sendDownload';
@@ -35,7 +47,9 @@ export function createPayApplicationsRouter(dependencies: Dependencies): Router 
   router.post('/projects/:id/pay-applications', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
     const input = payApplicationInputSchema.parse(request.body);
-    response.status(201).json(await database.transaction((trx) => createPayApplication(trx, getActor(request), id, input)));
+    response
+      .status(201)
+      .json(await database.transaction((trx) => createPayApplication(trx, getActor(request), id, input)));
   });
 
   router.get('/pay-applications', requireOffice, async (request, response) => {

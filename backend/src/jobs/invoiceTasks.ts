@@ -4,5 +4,7 @@ import { buildInvoiceMail } from '../services/invoices/buildInvoiceMail';
 import { createDocumentMailTask } from './mailTasks';
 
 export function createInvoiceTasks(dependencies: Dependencies): TaskList {
-  return { sendInvoiceMail: createDocumentMailTask(dependencies, (delivery) => buildInvoiceMail(dependencies, delivery)) };
+  return {
+    sendInvoiceMail: createDocumentMailTask(dependencies, (delivery) => buildInvoiceMail(dependencies, delivery)),
+  };
 }

@@ -25,7 +25,12 @@ function buildLineTable({ type, lines, totalCents }: InvoiceRow, labels: Invoice
   }
   return {
     columns: [description, { header: labels.hours, type: 'hours' }, { header: labels.rate, type: 'money' }, amount],
-    rows: lines.map((line) => [line.description, line.durationMs ?? null, line.billRateCents ?? null, line.amountCents]),
+    rows: lines.map((line) => [
+      line.description,
+      line.durationMs ?? null,
+      line.billRateCents ?? null,
+      line.amountCents,
+    ]),
   };
 }
 
@@ -43,7 +48,11 @@ function buildTotals(invoice: InvoiceRow, labels: InvoiceLabels): Figure[] {
   ]);
 }
 
-export function buildInvoiceDocument(invoice: InvoiceRow, parties: BillingParties, logo: Letterhead['logo']): PdfDocument {
+export function buildInvoiceDocument(
+  invoice: InvoiceRow,
+  parties: BillingParties,
+  logo: Letterhead['logo'],
+): PdfDocument {
   const { language, status } = invoice;
   const { company, client, project } = parties;
   const labels = INVOICE_LABELS[language];

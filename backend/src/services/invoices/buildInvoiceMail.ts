@@ -15,7 +15,10 @@ import { getInvoiceRow } from './invoiceRows';
 import { renderInvoicePdf } from './renderInvoicePdf';
 
 /** The invoice of a pay application travels with that application. */
-async function renderAttachments(dependencies: Dependencies, { companyId, id }: InvoiceRow): Promise<MailMessage['attachments']> {
+async function renderAttachments(
+  dependencies: Dependencies,
+  { companyId, id }: InvoiceRow,
+): Promise<MailMessage['attachments']> {
   const application = await dependencies.database('payApplications').where({ invoiceId: id }).first('id');
   const downloads = compact([
     await renderInvoicePdf(dependencies, companyId, id),
@@ -37,7 +40,10 @@ export async function buildInvoiceMail(
   const brand = await getMailBrand(dependencies, companyId);
   const { language, dueDate, paymentInstructions } = invoice;
   const labels = INVOICE_LABELS[language];
-  const paymentParagraphs = compact([labels.formatDueDate(formatDate(dueDate, language, 'document')), paymentInstructions]);
+  const paymentParagraphs = compact([
+    labels.formatDueDate(formatDate(dueDate, language, 'document')),
+    paymentInstructions,
+  ]);
 
   const content = {
     to: recipient,

@@ -83,7 +83,9 @@ export async function updateInvoice(
   const { items, lines, ...amounts } = await priceInvoice(trx, actor, input, context);
   assertRetainageCovered(billing, invoice.retainageHeldCents, amounts.retainageHeldCents);
 
-  await trx('invoices').where({ id }).update({ ...terms, ...amounts, type: input.type, lines: JSON.stringify(lines) });
+  await trx('invoices')
+    .where({ id })
+    .update({ ...terms, ...amounts, type: input.type, lines: JSON.stringify(lines) });
   await replaceBilledItems(trx, actor.companyId, id, items);
   return getInvoice(trx, actor, id);
 }

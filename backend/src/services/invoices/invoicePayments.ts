@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isBetweenZeroAnd } from '@finish-tally/core/billing/invoiceAmounts';
 import type { Invoice } from '@finish-tally/core/schemas/invoice';
 import type { InvoicePaymentInput } from '@finish-tally/core/schemas/invoiceInput';
+import { sum } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { ConflictError, NotFoundError } from '../../errors';
 import { getToday, type Actor } from '../auth/Actor';
@@ -10,7 +11,7 @@ import { assertNotVoid, lockInvoice } from './invoiceRows';
 
 /** The balance and the status are generated from `paidCents`. */
 async function updatePaidTotal(trx: Knex.Transaction, invoiceId: string): Promise<void> {
-  const paidCents = trx.raw('(select coalesce(sum(amount_cents), 0) from invoice_payments where invoice_id = invoices.id)');
+  const paidCents = sum(await trx('invoicePayments').where({ invoiceId }).pluck('amountCents'));
   await trx('invoices').where({ id: invoiceId }).update({ paidCents });
 }
 
@@ -34,7 +35,15 @@ export async function recordPayment(
     throw new ConflictError('payment_exceeds_balance', message, { balanceCents: Math.abs(balanceCents) });
   }
 
-  await trx('invoicePayments').insert({ id, companyId, invoiceId, amountCents, date, note, createdAt: now.toISOString() });
+  await trx('invoicePayments').insert({
+    id,
+    companyId,
+    invoiceId,
+    amountCents,
+    date,
+    note,
+    createdAt: now.toISOString(),
+  });
   await updatePaidTotal(trx, invoiceId);
   return getInvoice(trx, actor, invoiceId);
 }

@@ -1,7 +1,15 @@
-import { invoiceSchema, invoiceSummarySchema, type Invoice, type InvoiceListQuery, type InvoicePage, type InvoiceSummary } from '@finish-tally/core/schemas/invoice';
+import {
+  invoiceSchema,
+  invoiceSummarySchema,
+  type Invoice,
+  type InvoiceListQuery,
+  type InvoicePage,
+  type InvoiceSummary,
+} from '@finish-tally/core/schemas/invoice';
 import type { Knex } from 'knex';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
+import type { InvoiceRow } from '../../models/invoice';
 import { getToday, type Actor } from '../auth/Actor';
 import { listMailDeliveries } from '../mail/mailDeliveries';
 
@@ -10,7 +18,7 @@ const OUTSTANDING_CONDITION = "invoices.status = 'sent' and balance_cents > 0";
 export const OVERDUE_CONDITION = `${OUTSTANDING_CONDITION} and due_date < ?`;
 
 function queryInvoices(database: Knex, companyId: string): Knex.QueryBuilder {
-  return database('invoices')
+  return database<InvoiceRow>('invoices')
     .join('projects', 'projects.id', 'invoices.projectId')
     .leftJoin('clients', 'clients.id', 'projects.clientId')
     .where('invoices.companyId', companyId)
@@ -33,7 +41,10 @@ export async function getInvoice(database: Knex, { companyId }: Actor, id: strin
     ...invoice,
     billedItems: await database('billedItems')
       .where({ invoiceId: id })
-      .select('isChanged', database.raw('coalesce(time_entry_id, receipt_id) as id, receipt_id is not null as is_receipt')),
+      .select(
+        'isChanged',
+        database.raw('coalesce(time_entry_id, receipt_id) as id, receipt_id is not null as is_receipt'),
+      ),
     payments: await database('invoicePayments').where({ invoiceId: id }).orderBy(['date', 'createdAt']),
     mailDeliveries: await listMailDeliveries(database, companyId, id),
   });

@@ -40,7 +40,9 @@ export async function allocateInvoiceNumber(trx: Knex.Transaction, company: Comp
     await trx('invoices').where({ companyId: company.id }).where('number', '>=', number).pluck('number'),
   );
   while (usedNumbers.has(number)) number += 1;
-  await trx('companies').where({ id: company.id }).update({ nextInvoiceNumber: number + 1 });
+  await trx('companies')
+    .where({ id: company.id })
+    .update({ nextInvoiceNumber: number + 1 });
   return number;
 }
 

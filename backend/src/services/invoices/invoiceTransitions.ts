@@ -30,7 +30,9 @@ export async function sendInvoice(trx: Knex.Transaction, actor: Actor, id: strin
   if (invoice.status === 'draft') {
     await assertDraftIsCurrent(trx, invoice, project);
     const parties = await getCurrentParties(trx, companyId, project.id);
-    await trx('invoices').where({ id }).update({ sentAt: now.toISOString(), parties: JSON.stringify(parties) });
+    await trx('invoices')
+      .where({ id })
+      .update({ sentAt: now.toISOString(), parties: JSON.stringify(parties) });
   }
   if (email) {
     const delivery = { companyId, documentId: id, path: `/invoices/${id}`, recipient: email };
@@ -59,6 +61,8 @@ export async function voidInvoice(trx: Knex.Transaction, actor: Actor, id: strin
 
 /** Accepts the invoice as it stands, although its entries or receipts have changed. */
 export async function markInvoiceReviewed(trx: Knex.Transaction, actor: Actor, id: string): Promise<Invoice> {
-  await trx('billedItems').where({ companyId: actor.companyId, invoiceId: id, isChanged: true }).update({ isChanged: false });
+  await trx('billedItems')
+    .where({ companyId: actor.companyId, invoiceId: id, isChanged: true })
+    .update({ isChanged: false });
   return getInvoice(trx, actor, id);
 }

@@ -1,6 +1,12 @@
 import { calculateDrawCents } from '@finish-tally/core/billing/draws';
 import { releaseRetainage, withholdRetainage, type InvoiceAmounts } from '@finish-tally/core/billing/invoiceAmounts';
-import { buildDrawLine, buildTimeAndMaterialsLines, listItemIds, selectItems, sumLines } from '@finish-tally/core/billing/invoiceLines';
+import {
+  buildDrawLine,
+  buildTimeAndMaterialsLines,
+  listItemIds,
+  selectItems,
+  sumLines,
+} from '@finish-tally/core/billing/invoiceLines';
 import type { Language } from '@finish-tally/core/formatting';
 import type { Invoice } from '@finish-tally/core/schemas/invoice';
 import type { DrawInput, InvoiceInput, TimeAndMaterialsInput } from '@finish-tally/core/schemas/invoiceInput';
@@ -23,7 +29,10 @@ interface PricedInvoice extends InvoiceAmounts, Pick<Invoice, 'lines' | 'contrac
   items?: BillableItems;
 }
 
-export function assertWithinDrawCap(subtotalCents: number, { remainingCents, contractValueCents }: ProjectBilling): void {
+export function assertWithinDrawCap(
+  subtotalCents: number,
+  { remainingCents, contractValueCents }: ProjectBilling,
+): void {
   if (subtotalCents <= remainingCents) return;
   const message = `subtotalCents (${subtotalCents}) exceeds remainingCents (${remainingCents})`;
   if (remainingCents < 0 && contractValueCents > 0) {

@@ -1,6 +1,11 @@
 import { buildFirstBasis, buildNextBasis } from '@finish-tally/core/billing/payApplicationBasis';
 import { calculatePayApplication, isRowInRange } from '@finish-tally/core/billing/payApplicationFigures';
-import type { NextPayApplication, PayApplicationFigures, PayApplicationInput, RetainageRates } from '@finish-tally/core/schemas/payApplication';
+import type {
+  NextPayApplication,
+  PayApplicationFigures,
+  PayApplicationInput,
+  RetainageRates,
+} from '@finish-tally/core/schemas/payApplication';
 import type { Knex } from 'knex';
 import { ConflictError, ValidationError } from '../../errors';
 import { calculateProjectBilling } from '../invoices/projectBilling';
@@ -16,7 +21,11 @@ interface ApplicationFields extends RetainageRates {
   figures: PayApplicationFigures;
 }
 
-export async function getApplicationContext(database: Knex, companyId: string, projectId: string): Promise<ApplicationContext> {
+export async function getApplicationContext(
+  database: Knex,
+  companyId: string,
+  projectId: string,
+): Promise<ApplicationContext> {
   const project = await getProjectRow(database, companyId, projectId);
   const schedule = await getScheduleOfValues(database, companyId, projectId);
   const previous = await findLatestIssuedApplication(database, projectId);

@@ -5,7 +5,12 @@ import type { LabeledValue, Letterhead, PdfDocument, SignatureBlock, TotalsBlock
 import { toTableBlock } from '../../documents/pdf/toTableBlock';
 import type { Workbook } from '../../documents/workbook/workbookTypes';
 import type { BillingParties } from '../../models/invoice';
-import { AIA_DISCLAIMER, buildChangeOrderTable, buildContinuationTable, listSummaryLines } from './payApplicationTables';
+import {
+  AIA_DISCLAIMER,
+  buildChangeOrderTable,
+  buildContinuationTable,
+  listSummaryLines,
+} from './payApplicationTables';
 
 export interface PrintedApplication extends PayApplication {
   parties: BillingParties;
@@ -106,7 +111,11 @@ export function buildPayApplicationWorkbook(application: PrintedApplication): Wo
           { header: 'Description', type: 'text' },
           { header: 'Amount', type: 'money' },
         ],
-        rows: listSummaryLines(application).map(({ lineNumber, label, amountCents }) => [lineNumber, label, amountCents]),
+        rows: listSummaryLines(application).map(({ lineNumber, label, amountCents }) => [
+          lineNumber,
+          label,
+          amountCents,
+        ]),
       },
       { name: 'Continuation sheet', titleRows, ...buildContinuationTable(application) },
       { name: 'Change orders', titleRows, ...buildChangeOrderTable(application) },

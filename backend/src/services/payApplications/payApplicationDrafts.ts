@@ -8,7 +8,7 @@ import { getApplicationContext, resolveApplicationFields } from './applicationCo
 import { getPayApplication, lockPayApplication } from './payApplicationQueries';
 import { getNextApplicationNumber } from './payApplicationRows';
 
-export function assertDraftApplication({ id, status }: PayApplication): void {
+function assertDraftApplication({ id, status }: PayApplication): void {
   if (status !== 'draft') {
     throw new ConflictError('pay_application_locked', `Pay application ${id} is ${status} and immutable`);
   }
@@ -25,7 +25,10 @@ export async function createPayApplication(
   await lockProject(trx, companyId, projectId);
   if (await trx('payApplications').where({ id, projectId }).first('id')) return getPayApplication(trx, companyId, id);
 
-  const { figures, ...fields } = resolveApplicationFields(await getApplicationContext(trx, companyId, projectId), input);
+  const { figures, ...fields } = resolveApplicationFields(
+    await getApplicationContext(trx, companyId, projectId),
+    input,
+  );
   await trx('payApplications').insert({
     ...fields,
     id,
@@ -48,7 +51,9 @@ export async function updatePayApplication(
   assertDraftApplication(application);
   const context = await getApplicationContext(trx, companyId, application.projectId);
   const { figures, ...fields } = resolveApplicationFields(context, input);
-  await trx('payApplications').where({ id }).update({ ...fields, figures: JSON.stringify(figures) });
+  await trx('payApplications')
+    .where({ id })
+    .update({ ...fields, figures: JSON.stringify(figures) });
   return getPayApplication(trx, companyId, id);
 }
 

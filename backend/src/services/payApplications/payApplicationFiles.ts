@@ -3,7 +3,11 @@ import type { Dependencies } from '../../dependencies';
 import type { Download } from '../../documents/Download';
 import { getLetterhead } from '../companies/branding';
 import { getCurrentParties, getInvoiceRow } from '../invoices/invoiceRows';
-import { buildPayApplicationDocument, buildPayApplicationWorkbook, type PrintedApplication } from './payApplicationDocuments';
+import {
+  buildPayApplicationDocument,
+  buildPayApplicationWorkbook,
+  type PrintedApplication,
+} from './payApplicationDocuments';
 import { getPayApplication } from './payApplicationQueries';
 
 /** An issued application prints the names and addresses of its invoice's snapshot. */
@@ -18,7 +22,11 @@ function getFileName({ number, parties }: PrintedApplication, extension: string)
   return `Pay application ${number} - ${parties.project.name}.${extension}`;
 }
 
-export async function renderPayApplicationPdf(dependencies: Dependencies, companyId: string, id: string): Promise<Download> {
+export async function renderPayApplicationPdf(
+  dependencies: Dependencies,
+  companyId: string,
+  id: string,
+): Promise<Download> {
   const application = await getPrintedApplication(dependencies.database, companyId, id);
   const { logo } = await getLetterhead(dependencies, companyId);
   return {

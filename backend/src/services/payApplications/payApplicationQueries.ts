@@ -1,6 +1,11 @@
 import { calculatePayApplication } from '@finish-tally/core/billing/payApplicationFigures';
 import type { Page } from '@finish-tally/core/schemas/page';
-import type { NextPayApplication, PayApplication, PayApplicationListQuery, PayApplicationSummary } from '@finish-tally/core/schemas/payApplication';
+import type {
+  NextPayApplication,
+  PayApplication,
+  PayApplicationListQuery,
+  PayApplicationSummary,
+} from '@finish-tally/core/schemas/payApplication';
 import { omit } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { fetchPage } from '../../database/fetchPage';
@@ -19,7 +24,7 @@ const IS_LATEST_COLUMN = `not exists (
 ) as is_latest`;
 
 function queryApplications(database: Knex, companyId: string): Knex.QueryBuilder {
-  return database('payApplications')
+  return database<PayApplicationRow>('payApplications')
     .join('projects', 'projects.id', 'payApplications.projectId')
     .leftJoin('invoices', 'invoices.id', 'payApplications.invoiceId')
     .where('payApplications.companyId', companyId)
@@ -33,7 +38,9 @@ function toPayApplication({ companyId, createdAt, figures, ...fields }: JoinedRo
 
 /** A draft follows the change orders and invoices that have come since it was saved. */
 export async function getPayApplication(database: Knex, companyId: string, id: string): Promise<PayApplication> {
-  const row = await queryApplications(database, companyId).where('payApplications.id', id).first<JoinedRow | undefined>();
+  const row = await queryApplications(database, companyId)
+    .where('payApplications.id', id)
+    .first<JoinedRow | undefined>();
   if (!row) throw new NotFoundError('Pay application', id);
   if (row.status !== 'draft') return toPayApplication(row);
 
@@ -42,13 +49,21 @@ export async function getPayApplication(database: Knex, companyId: string, id: s
 }
 
 /** Every write to an application holds its project's lock. */
-export async function lockPayApplication(trx: Knex.Transaction, companyId: string, id: string): Promise<PayApplication> {
+export async function lockPayApplication(
+  trx: Knex.Transaction,
+  companyId: string,
+  id: string,
+): Promise<PayApplication> {
   const row = await trx('payApplications').where({ companyId, id }).first('projectId');
   if (row) await lockProject(trx, companyId, row.projectId);
   return getPayApplication(trx, companyId, id);
 }
 
-export async function getNextPayApplication(database: Knex, companyId: string, projectId: string): Promise<NextPayApplication> {
+export async function getNextPayApplication(
+  database: Knex,
+  companyId: string,
+  projectId: string,
+): Promise<NextPayApplication> {
   const context = await getApplicationContext(database, companyId, projectId);
   const draftRow = await database('payApplications').where({ projectId, status: 'draft' }).first('id');
   const draft = draftRow ? await getPayApplication(database, companyId, draftRow.id) : null;

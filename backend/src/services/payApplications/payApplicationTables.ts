@@ -1,4 +1,9 @@
-import { SUMMARY_LINES, sumColumn, type AmountColumn, type SummaryField } from '@finish-tally/core/billing/payApplicationFigures';
+import {
+  SUMMARY_LINES,
+  sumColumn,
+  type AmountColumn,
+  type SummaryField,
+} from '@finish-tally/core/billing/payApplicationFigures';
 import { formatNumber } from '@finish-tally/core/formatting';
 import { calculatePercentage } from '@finish-tally/core/money';
 import type { ContinuationRow, PayApplication } from '@finish-tally/core/schemas/payApplication';
@@ -28,7 +33,11 @@ export function listSummaryLines(application: PayApplication): SummaryLine[] {
     currentPaymentDueCents: 'Payment due now (6 - 7)',
     balanceToFinishCents: 'Left to finish, with retainage (3 - 6)',
   };
-  return SUMMARY_LINES.map(({ lineNumber, field }) => ({ lineNumber, label: labels[field], amountCents: application[field] }));
+  return SUMMARY_LINES.map(({ lineNumber, field }) => ({
+    lineNumber,
+    label: labels[field],
+    amountCents: application[field],
+  }));
 }
 
 export function buildChangeOrderTable({ rows }: PayApplication): DataTable {

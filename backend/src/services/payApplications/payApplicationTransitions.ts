@@ -70,7 +70,9 @@ export async function issuePayApplication(
 async function restoreContractLock(trx: Knex.Transaction, projectId: string): Promise<void> {
   if (await findLatestIssuedApplication(trx, projectId)) return;
   const signedProposal = await trx('proposals').where({ projectId, status: 'accepted' }).first('id');
-  await trx('projects').where({ id: projectId }).update({ isContractLocked: signedProposal !== undefined });
+  await trx('projects')
+    .where({ id: projectId })
+    .update({ isContractLocked: signedProposal !== undefined });
 }
 
 export async function voidPayApplication(trx: Knex.Transaction, actor: Actor, id: string): Promise<PayApplication> {

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { calculateLineCents } from '@finish-tally/core/proposalTotals';
-import { MAX_SCHEDULE_DESCRIPTION_LENGTH, type ScheduledValue, type ScheduleOfValues, type ScheduleOfValuesInput } from '@finish-tally/core/schemas/scheduleOfValues';
+import {
+  MAX_SCHEDULE_DESCRIPTION_LENGTH,
+  type ScheduledValue,
+  type ScheduleOfValues,
+  type ScheduleOfValuesInput,
+} from '@finish-tally/core/schemas/scheduleOfValues';
 import { sumBy } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
 import type { Knex } from 'knex';
@@ -28,7 +33,11 @@ async function listProposalRows(database: Knex, project: ProjectRow): Promise<Sc
   }));
 }
 
-export async function getScheduleOfValues(database: Knex, companyId: string, projectId: string): Promise<ScheduleOfValues> {
+export async function getScheduleOfValues(
+  database: Knex,
+  companyId: string,
+  projectId: string,
+): Promise<ScheduleOfValues> {
   const project = await getProjectRow(database, companyId, projectId);
   const schedule = await database('schedulesOfValues').where({ projectId }).first();
   const changeOrders = await database('changeOrders').where({ projectId, status: 'approved' }).orderBy('number');
@@ -67,6 +76,9 @@ export async function saveScheduleOfValues(
 
   const reusableIds = new Set(schedule.rows.map((row) => row.id));
   const rows = input.rows.map(({ id, ...row }) => ({ ...row, id: id && reusableIds.delete(id) ? id : randomUUID() }));
-  await trx('schedulesOfValues').insert({ projectId, companyId, rows: JSON.stringify(rows) }).onConflict('projectId').merge();
+  await trx('schedulesOfValues')
+    .insert({ projectId, companyId, rows: JSON.stringify(rows) })
+    .onConflict('projectId')
+    .merge();
   return getScheduleOfValues(trx, companyId, projectId);
 }
