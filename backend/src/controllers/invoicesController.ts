@@ -6,8 +6,10 @@ import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { requireOffice } from '../middleware/roles';
+import { getCompanyRow } from '../services/companies/companies';
 import { createInvoice, deleteInvoice, updateInvoice } from '../services/invoices/invoiceDrafts';
 import { getInvoice, listInvoices } from '../services/invoices/invoiceQueries';
+import { getDefaultTerms } from '../services/invoices/invoiceRows';
 import { markInvoiceReviewed, sendInvoice, voidInvoice } from '../services/invoices/invoiceTransitions';
 import { getProjectBilling } from '../services/invoices/projectBilling';
 import { renderInvoicePdf } from '../services/invoices/renderInvoicePdf';
@@ -33,6 +35,11 @@ export function createInvoicesRouter(dependencies: Dependencies): Router {
     const { id } = idParamsSchema.parse(request.params);
     const input = invoiceInputSchema.parse(request.body);
     response.status(201).json(await database.transaction((trx) => createInvoice(trx, getActor(request), id, input)));
+  });
+
+  router.get('/invoice-defaults', requireOffice, async (request, response) => {
+    const actor = getActor(request);
+    response.json(getDefaultTerms(actor, await getCompanyRow(database, actor.companyId)));
   });
 
   router.get('/invoices', requireOffice, async (request, response) => {

@@ -2,7 +2,7 @@ import { applyPercentage } from '../money';
 import type { DrawInput } from '../schemas/invoiceInput';
 import type { ProjectBilling } from '../schemas/projectBilling';
 
-type DrawSize = Pick<DrawInput, 'amountCents' | 'contractPct'>;
+export type DrawSize = Pick<DrawInput, 'amountCents' | 'contractPct'>;
 type DrawBasis = Pick<ProjectBilling, 'contractValueCents' | 'remainingCents' | 'percentageDrawCount'>;
 
 /** Returns a draw's subtotal, or 0 while it has no size. A percentage that reaches 100% takes the remaining cents. */

@@ -47,10 +47,16 @@ export const invoiceSummarySchema = z.object({
 });
 export type InvoiceSummary = z.infer<typeof invoiceSummarySchema>;
 
-export const invoiceSchema = invoiceSummarySchema.extend({
+export const invoiceTermsSchema = invoiceSummarySchema.pick({ issueDate: true, dueDate: true }).extend({
+  /** The language of the lines, the PDF and the email. */
   language: z.enum(LANGUAGES),
   note: z.string().nullable(),
   paymentInstructions: z.string().nullable(),
+});
+export type InvoiceTerms = z.infer<typeof invoiceTermsSchema>;
+
+export const invoiceSchema = invoiceSummarySchema.extend({
+  ...invoiceTermsSchema.shape,
   contractPct: z.number().nullable(),
   throughDate: z.string().nullable(),
   retainagePct: z.number().nullable(),

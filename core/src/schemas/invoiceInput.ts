@@ -24,8 +24,8 @@ const drawInputSchema = termsSchema
     contractPct: percentageSchema.positive().nullish(),
   })
   .refine(
-    ({ amountCents, contractPct }) => Boolean(amountCents) !== Boolean(contractPct),
-    describeRule('draw_size_required', 'Exactly one of amountCents and contractPct is required', ['amountCents']),
+    ({ amountCents, contractPct }) => (typeof amountCents === 'number') !== (typeof contractPct === 'number'),
+    'Exactly one of amountCents and contractPct is required',
   );
 export type DrawInput = z.infer<typeof drawInputSchema>;
 
@@ -34,7 +34,7 @@ const timeAndMaterialsInputSchema = termsSchema.extend({
   /** Defaults to today. */
   throughDate: dateSchema.optional(),
   /** The time entries and receipts to bill. Defaults to all that are unbilled. */
-  itemIds: z.array(idSchema).min(1).max(MAX_SELECTED_ITEM_COUNT).optional(),
+  itemIds: z.array(idSchema).max(MAX_SELECTED_ITEM_COUNT).optional(),
 });
 export type TimeAndMaterialsInput = z.infer<typeof timeAndMaterialsInputSchema>;
 
@@ -55,7 +55,7 @@ export const invoiceSendSchema = z.object({ email: emailSchema.optional() }).def
 export const invoicePaymentInputSchema = z
   .object({
     id: idSchema,
-    amountCents: centsSchema.refine((cents) => cents !== 0, describeRule('payment_zero', 'amountCents must not be 0')),
+    amountCents: centsSchema.refine((cents) => cents !== 0, 'amountCents must not be 0'),
     date: dateSchema,
     note: noteSchema,
   })

@@ -85,7 +85,7 @@ export const nextPayApplicationSchema = basisSchema.extend({
 });
 export type NextPayApplication = z.infer<typeof nextPayApplicationSchema>;
 
-const rowProgressSchema = z.object({
+export const rowProgressSchema = z.object({
   rowId: idSchema,
   currentWorkCents: centsSchema,
   /** A balance. Defaults to that of the previous application. */

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { centsSchema, createTextSchema, idSchema } from './fields';
+import { centsSchema, createTextSchema, describeRule, idSchema } from './fields';
 
 export const MAX_SCHEDULE_ROW_COUNT = 200;
 export const MAX_SCHEDULE_DESCRIPTION_LENGTH = 200;
 
-export const scheduledValueSchema = z.object({
+const scheduledValueSchema = z.object({
   id: z.string(),
   description: z.string(),
   scheduledValueCents: z.number(),
@@ -13,8 +13,10 @@ export type ScheduledValue = z.infer<typeof scheduledValueSchema>;
 
 export const scheduleOfValuesSchema = z.object({
   contractBaseCents: z.number(),
-  /** The base contract's rows. Until they are saved, they are a suggestion. */
+  /** The base contract's rows. */
   rows: z.array(scheduledValueSchema),
+  /** The signed proposal's lines, which a new schedule starts from. */
+  proposalRows: z.array(scheduledValueSchema.omit({ id: true })),
   /** One for each approved change order, with that change order's id. */
   changeOrderRows: z.array(scheduledValueSchema.extend({ changeOrderNumber: z.number() })),
   /** True when the rows are saved and sum to `contractBaseCents`. */
@@ -24,15 +26,22 @@ export const scheduleOfValuesSchema = z.object({
 });
 export type ScheduleOfValues = z.infer<typeof scheduleOfValuesSchema>;
 
+const rowInputSchema = z
+  .object({
+    id: idSchema.optional(),
+    description: createTextSchema(MAX_SCHEDULE_DESCRIPTION_LENGTH),
+    scheduledValueCents: centsSchema,
+  })
+  .refine(
+    (row) => row.description !== '' || row.scheduledValueCents === 0,
+    describeRule('schedule_description_required', 'A row with a value needs a description', ['description']),
+  );
+
+/** Blank rows are dropped. */
 export const scheduleOfValuesInputSchema = z.object({
   rows: z
-    .array(
-      z.object({
-        id: idSchema.optional(),
-        description: createTextSchema(MAX_SCHEDULE_DESCRIPTION_LENGTH).min(1),
-        scheduledValueCents: centsSchema,
-      }),
-    )
-    .max(MAX_SCHEDULE_ROW_COUNT),
+    .array(rowInputSchema)
+    .max(MAX_SCHEDULE_ROW_COUNT)
+    .transform((rows) => rows.filter((row) => row.description !== '')),
 });
 export type ScheduleOfValuesInput = z.infer<typeof scheduleOfValuesInputSchema>;

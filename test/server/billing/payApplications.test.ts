@@ -33,7 +33,7 @@ describe('the schedule of values', () => {
     );
 
     expect(await owner.get(`/projects/${project.id}/schedule-of-values`)).toMatchObject({
-      rows: [{ description: 'Walls', scheduledValueCents: 660_000 }],
+      proposalRows: [{ description: 'Walls', scheduledValueCents: 660_000 }],
     });
   });
 

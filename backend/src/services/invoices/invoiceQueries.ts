@@ -9,7 +9,6 @@ import {
 import type { Knex } from 'knex';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
-import type { InvoiceRow } from '../../models/invoice';
 import { getToday, type Actor } from '../auth/Actor';
 import { listMailDeliveries } from '../mail/mailDeliveries';
 
@@ -18,8 +17,8 @@ const OUTSTANDING_CONDITION = "invoices.status = 'sent' and balance_cents > 0";
 export const OVERDUE_CONDITION = `${OUTSTANDING_CONDITION} and due_date < ?`;
 
 function queryInvoices(database: Knex, companyId: string): Knex.QueryBuilder {
-  return database<InvoiceRow>('invoices')
-    .join('projects', 'projects.id', 'invoices.projectId')
+  return database('invoices')
+    .join<object>('projects', 'projects.id', 'invoices.projectId')
     .leftJoin('clients', 'clients.id', 'projects.clientId')
     .where('invoices.companyId', companyId)
     .select(

@@ -1,4 +1,5 @@
 import { addDays } from '@finish-tally/core/calendar';
+import type { InvoiceTerms } from '@finish-tally/core/schemas/invoice';
 import { DEFAULT_PAYMENT_TERM_DAYS, type InvoiceTermsInput } from '@finish-tally/core/schemas/invoiceInput';
 import { pick } from 'es-toolkit';
 import type { Knex } from 'knex';
@@ -9,8 +10,6 @@ import type { ProjectRow } from '../../models/project';
 import { getToday, type Actor } from '../auth/Actor';
 import { getCompanyRow } from '../companies/companies';
 import { getProjectRow, lockProject } from '../projects/projectRows';
-
-type InvoiceTerms = Required<Omit<InvoiceTermsInput, 'id'>>;
 
 export async function getInvoiceRow(database: Knex, companyId: string, id: string): Promise<InvoiceRow> {
   const invoice = await database('invoices').where({ companyId, id }).first();

@@ -24,9 +24,9 @@ const IS_LATEST_COLUMN = `not exists (
 ) as is_latest`;
 
 function queryApplications(database: Knex, companyId: string): Knex.QueryBuilder {
-  return database<PayApplicationRow>('payApplications')
-    .join('projects', 'projects.id', 'payApplications.projectId')
-    .leftJoin('invoices', 'invoices.id', 'payApplications.invoiceId')
+  return database('payApplications')
+    .join<object>('projects', 'projects.id', 'payApplications.projectId')
+    .leftJoin<object>('invoices', 'invoices.id', 'payApplications.invoiceId')
     .where('payApplications.companyId', companyId)
     .select('payApplications.*', 'projects.name as projectName', 'invoices.number as invoiceNumber')
     .select(database.raw(IS_LATEST_COLUMN));

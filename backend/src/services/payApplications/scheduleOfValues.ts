@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { calculateLineCents } from '@finish-tally/core/proposalTotals';
 import {
   MAX_SCHEDULE_DESCRIPTION_LENGTH,
-  type ScheduledValue,
   type ScheduleOfValues,
   type ScheduleOfValuesInput,
 } from '@finish-tally/core/schemas/scheduleOfValues';
@@ -24,10 +23,9 @@ function sumScheduledValues(rows: ScheduleOfValuesInput['rows']): number {
   return sumBy(rows, (row) => row.scheduledValueCents);
 }
 
-async function listProposalRows(database: Knex, project: ProjectRow): Promise<ScheduledValue[]> {
+async function listProposalRows(database: Knex, project: ProjectRow): Promise<ScheduleOfValues['proposalRows']> {
   const proposal = await database('proposals').where({ projectId: project.id, status: 'accepted' }).first('lines');
   return (proposal?.lines ?? []).map((line) => ({
-    id: randomUUID(),
     description: shortenDescription(line.description),
     scheduledValueCents: calculateLineCents(line),
   }));
@@ -43,7 +41,8 @@ export async function getScheduleOfValues(
   const changeOrders = await database('changeOrders').where({ projectId, status: 'approved' }).orderBy('number');
   return {
     contractBaseCents: project.contractBaseCents,
-    rows: schedule?.rows ?? (await listProposalRows(database, project)),
+    rows: schedule?.rows ?? [],
+    proposalRows: await listProposalRows(database, project),
     changeOrderRows: changeOrders.map(({ id, number, description, amountCents }) => ({
       id,
       changeOrderNumber: number,

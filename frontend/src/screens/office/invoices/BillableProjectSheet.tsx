@@ -1,0 +1,53 @@
+import { createPageSchema } from '@finish-tally/core/schemas/page';
+import { projectOptionSchema } from '@finish-tally/core/schemas/project';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '../../../components/modals/OptionSheet';
+import { Sheet } from '../../../components/modals/Sheet';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { QueryPlaceholder } from '../../../components/states/QueryContent';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+
+const projectOptionPageSchema = createPageSchema(projectOptionSchema);
+
+interface BillableProjectSheetProps {
+  /** The projects load while the sheet is closed. */
+  isOpen: boolean;
+  onSelect: (projectId: string) => void;
+  onClose: () => void;
+}
+
+export function BillableProjectSheet({ isOpen, onSelect, onClose }: BillableProjectSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useApiQuery('/project-options', projectOptionPageSchema);
+  if (!isOpen) return null;
+
+  const title = t('billing.chooseProject');
+  const options = query.data?.items
+    .filter((project) => !project.isBuiltIn)
+    .map(({ id, name, address }) => ({ value: id, label: name, description: address }));
+  if (options?.length)
+    return <OptionSheet label={title} options={options} value="" onChange={onSelect} onClose={onClose} />;
+
+  function openProjectForm(): void {
+    onClose();
+    navigation.navigate('NewProject');
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {options ? (
+        <EmptyState
+          icon="format-paint"
+          title={t('projects.emptyTitle')}
+          message={t('projects.emptyMessage')}
+          action={{ label: t('projects.newProject'), onPress: openProjectForm }}
+        />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { invoiceSchema, type Invoice } from '@finish-tally/core/schemas/invoice';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../../components/basics/IconTile';
+import { RowCard } from '../../../../components/layouts/Card';
+import { ListRow } from '../../../../components/lists/ListRow';
+import { Notice } from '../../../../components/states/Notice';
+import { useSession } from '../../../../contexts/SessionContext';
+import { useAction } from '../../../../hooks/useAction';
+import { useOpenPath } from '../../../../hooks/useAppNavigation';
+
+export function ReviewNotice({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation();
+  const { api, isReadOnly: disabled } = useSession();
+  const openPath = useOpenPath();
+  const path = `/invoices/${invoice.id}`;
+  const markReviewed = useAction(() => api.post(`${path}/review`, invoiceSchema));
+
+  const isDraft = invoice.status === 'draft';
+  const keepAction = { label: t('invoices.keepAsIs'), disabled, onPress: markReviewed.run };
+  const updateAction = { label: t('invoices.updateDraft'), disabled, onPress: () => openPath(`${path}/edit`) };
+  const changedItems = invoice.billedItems.filter((item) => item.isChanged);
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={t('invoices.itemsChanged')}
+        message={t(isDraft ? 'invoices.reviewDraft' : 'invoices.reviewSent')}
+        actions={isDraft ? [updateAction, keepAction] : [keepAction]}
+      />
+      <RowCard>
+        {changedItems.map(({ id, isReceipt }) => (
+          <ListRow
+            key={id}
+            leading={<IconTile tone="warning" icon={isReceipt ? 'receipt-text-outline' : 'clock-edit-outline'} />}
+            title={t(isReceipt ? 'invoices.changedReceipt' : 'invoices.changedShift')}
+            onPress={() => openPath(isReceipt ? `/receipts/${id}` : `/time-entries/${id}`)}
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}
