@@ -22,7 +22,7 @@ const OAKVIEW_SCHEDULE = [
 
 /** The amounts are in the order of OAKVIEW_SCHEDULE. */
 const OAKVIEW_APPLICATIONS = [
-  { daysAgo: 31, paidDaysAgo: 6, workCents: [240_000, 690_000], storedCents: [0, 210_000] },
+  { daysAgo: 18, paidDaysAgo: 6, workCents: [240_000, 690_000], storedCents: [0, 210_000] },
   { daysAgo: 3, workCents: [0, 690_000, 672_000, 189_000], storedCents: [0, 0, 0, 145_000] },
 ];
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isBetweenZeroAnd } from '@finish-tally/core/billing/invoiceAmounts';
 import type { Invoice } from '@finish-tally/core/schemas/invoice';
 import type { InvoicePaymentInput } from '@finish-tally/core/schemas/invoiceInput';
-import { sum } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { ConflictError, NotFoundError } from '../../errors';
 import { getToday, type Actor } from '../auth/Actor';
@@ -11,7 +11,8 @@ import { assertNotVoid, lockInvoice } from './invoiceRows';
 
 /** The balance and the status are generated from `paidCents`. */
 async function updatePaidTotal(trx: Knex.Transaction, invoiceId: string): Promise<void> {
-  const paidCents = sum(await trx('invoicePayments').where({ invoiceId }).pluck('amountCents'));
+  const payments = await trx('invoicePayments').where({ invoiceId });
+  const paidCents = sumBy(payments, (payment) => payment.amountCents);
   await trx('invoices').where({ id: invoiceId }).update({ paidCents });
 }
 

@@ -21,13 +21,15 @@ export interface PrintedApplication extends PayApplication {
 const SIGNATURE_BLOCKS: SignatureBlock[] = [
   {
     type: 'signature',
+    heading: 'Contractor',
     statement:
-      'Contractor: To the best of our knowledge, the work and stored materials listed here are as stated and follow the contract, and the amount on line 8 is now due.',
+      'To the best of our knowledge, the work and stored materials listed here are as stated and follow the contract, and the amount on line 8 is now due.',
     rows: [[{ label: 'Signature' }, { label: 'Name and title' }, { label: 'Date' }]],
   },
   {
     type: 'signature',
-    statement: 'Notary: Signed and sworn before me by the person named above.',
+    heading: 'Notary',
+    statement: 'Signed and sworn before me by the person named above.',
     rows: [
       [{ label: 'State' }, { label: 'County' }, { label: 'Date' }],
       [{ label: 'Notary public' }, { label: 'Commission expires' }],
@@ -35,7 +37,8 @@ const SIGNATURE_BLOCKS: SignatureBlock[] = [
   },
   {
     type: 'signature',
-    statement: 'Architect or general contractor: We have reviewed this application and approve the amount below.',
+    heading: 'Architect or general contractor',
+    statement: 'We have reviewed this application and approve the amount below.',
     rows: [[{ label: 'Amount approved' }, { label: 'Signature' }, { label: 'Date' }]],
   },
 ];
@@ -62,6 +65,7 @@ function buildSummaryBlock(application: PayApplication): TotalsBlock {
 
 export function buildPayApplicationDocument(application: PrintedApplication, logo: Letterhead['logo']): PdfDocument {
   const { company, client, project } = application.parties;
+  const sheetHeading = `Continuation sheet: ${project.name}, through ${formatDate(application.periodEnd, 'en', 'document')}`;
   return {
     language: 'en',
     orientation: 'landscape',
@@ -88,7 +92,7 @@ export function buildPayApplicationDocument(application: PrintedApplication, log
         ],
       },
       { type: 'pageBreak' },
-      { ...toTableBlock(buildContinuationTable(application), 'en'), heading: `Continuation sheet: ${project.name}` },
+      { ...toTableBlock(buildContinuationTable(application), 'en'), heading: sheetHeading },
     ],
   };
 }
