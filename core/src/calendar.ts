@@ -91,6 +91,11 @@ export function getWeekRange(date: LocalDate, weekStart: number): DateRange {
   return { from, to: addDays(from, 6) };
 }
 
+/** Widens `range` to whole company weeks. */
+export function expandToWeeks({ from, to }: DateRange, weekStart: number): DateRange {
+  return { from: getWeekRange(from, weekStart).from, to: getWeekRange(to, weekStart).to };
+}
+
 // Intl also accepts abbreviations ("EST") and fixed offsets ("-06:00"), which have no daylight-saving rules.
 const TIME_ZONE_PATTERN = /^(?:UTC|[A-Z][A-Za-z]+(?:\/[A-Z][A-Za-z_-]+){1,2})$/;
 

@@ -13,7 +13,7 @@ export function createClockRouter({ database }: Dependencies): Router {
 
   router.post('/time-entries', requireUser, async (request, response) => {
     const upload = timeEntryUploadSchema.parse(request.body);
-    response.json(await database.transaction((trx) => uploadTimeEntry(trx, getActor(request), upload)));
+    response.json(await uploadTimeEntry(database, getActor(request), upload));
   });
 
   router.post('/clock/sync', requireUser, async (request, response) => {

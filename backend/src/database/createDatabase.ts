@@ -23,6 +23,7 @@ function convertRowKeys(row: unknown): unknown {
 /**
  * Code names tables and columns in camelCase, and SQL (including `raw` fragments) in snake_case.
  * Rows hold dates as `YYYY-MM-DD` and instants as UTC ISO strings, whatever the zone of the process or database.
+ * A frequent query with constant SQL and explicit columns sets `.options({ name })`, which makes pg prepare it.
  */
 export function createDatabase(databaseUrl: string): Knex {
   return knex({

@@ -1,34 +1,79 @@
-import { addDays, getWeekRange, type Instant, type LocalDate } from '@finish-tally/core/calendar';
+import { addDays, expandToWeeks, type DateRange, type Instant, type LocalDate } from '@finish-tally/core/calendar';
 import { getAffectedDates } from '@finish-tally/core/pricing/companyWeek';
-import type { PricingRate } from '@finish-tally/core/pricing/pricingTypes';
-import { chunk } from 'es-toolkit';
+import type { PricingRate, PricingSettings } from '@finish-tally/core/pricing/pricingTypes';
+import { chunk, differenceBy } from 'es-toolkit';
 import type { Knex } from 'knex';
-import type { CompanyRow } from '../../models/company';
+import type { LaborCostRow } from '../../models/laborCost';
 import { loadClosedEntriesByWeek, priceWeeks } from './weekEntries';
 
-/** Keeps each insert under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 2000;
+/** Keeps each statement under PostgreSQL's limit of 65,535 parameters. */
+const BATCH_SIZE = 2000;
 
-export function listPricingRates(database: Knex, userId: string): Promise<PricingRate[]> {
-  return database('payRates').where({ userId }).select('hourlyRateCents', 'effectiveFrom');
+const LABOR_COST_COLUMNS = [
+  'timeEntryId',
+  'date',
+  'projectId',
+  'regularMs',
+  'overtimeMs',
+  'doubleTimeMs',
+  'hourlyRateCents',
+  'regularCents',
+  'overtimeCents',
+  'doubleTimeCents',
+  'supplementCents',
+] as const;
+
+const RATES_COLUMN = `array_to_json(array(
+  select json_build_object('hourlyRateCents', hourly_rate_cents, 'effectiveFrom', effective_from)
+  from pay_rates where user_id = users.id
+)) as rates`;
+
+type PricingBasis = PricingSettings & { rates: PricingRate[] };
+
+function loadPricingBasis(trx: Knex.Transaction, userId: string): Promise<PricingBasis> {
+  return trx('companies')
+    .join('users', 'users.companyId', 'companies.id')
+    .where('users.id', userId)
+    .select('timeZone', 'weekStart', 'overtimeRule', 'otThresholdHours', 'otMultiplier', 'overtimeHistory')
+    .first<PricingBasis>(trx.raw(RATES_COLUMN))
+    .options({ name: 'loadPricingBasis' });
+}
+
+function serializeCost(cost: Pick<LaborCostRow, (typeof LABOR_COST_COLUMNS)[number]>): string {
+  return LABOR_COST_COLUMNS.map((column) => cost[column]).join();
+}
+
+/** Writes only the rows that differ. A clock-out usually adds one row and changes none. */
+async function replaceCosts(
+  trx: Knex.Transaction,
+  userId: string,
+  { from, to }: DateRange,
+  costs: LaborCostRow[],
+): Promise<void> {
+  const storedCosts = await trx('laborCosts')
+    .where({ userId })
+    .whereBetween('date', [from, to])
+    .select(...LABOR_COST_COLUMNS)
+    .options({ name: 'listStoredCosts' });
+
+  for (const outdatedCosts of chunk(differenceBy(storedCosts, costs, serializeCost), BATCH_SIZE)) {
+    const keys = outdatedCosts.map(({ timeEntryId, date }) => [timeEntryId, date]);
+    await trx('laborCosts').whereIn(['timeEntryId', 'date'], keys).delete();
+  }
+  for (const newCosts of chunk(differenceBy(costs, storedCosts, serializeCost), BATCH_SIZE)) {
+    await trx('laborCosts').insert(newCosts);
+  }
 }
 
 /**
- * Rewrites the stored costs of every company week that work from `start` to `end` can affect. Every write that
- * can change a cost calls this in its transaction, after `lockUser`. The settings are read here, under that lock.
+ * Reprices every company week that work from `start` to `end` can affect. Every write that can change a cost
+ * calls this in its transaction, after `lockUser`. The settings and rates are read here, under that lock.
  */
 export async function repriceLabor(trx: Knex.Transaction, userId: string, start: Instant, end: Instant): Promise<void> {
-  const company = await trx('companies')
-    .join('users', 'users.companyId', 'companies.id')
-    .where('users.id', userId)
-    .first<CompanyRow>('companies.*');
-  const dates = getAffectedDates(start, end, company.timeZone);
-  const weeks = await loadClosedEntriesByWeek(trx, userId, dates, company);
-  const costs = priceWeeks(weeks, await listPricingRates(trx, userId), company.timeZone);
-
-  const [from, to] = [getWeekRange(dates.from, company.weekStart).from, getWeekRange(dates.to, company.weekStart).to];
-  await trx('laborCosts').where({ userId }).whereBetween('date', [from, to]).delete();
-  for (const rows of chunk(costs, INSERT_BATCH_SIZE)) await trx('laborCosts').insert(rows);
+  const { rates, ...settings } = await loadPricingBasis(trx, userId);
+  const dates = expandToWeeks(getAffectedDates(start, end, settings.timeZone), settings.weekStart);
+  const weeks = await loadClosedEntriesByWeek(trx, userId, dates, settings);
+  await replaceCosts(trx, userId, dates, priceWeeks(weeks, rates, settings.timeZone));
 }
 
 /** Reprices all of a worker's time from `date` on, or their whole history when `date` is omitted. */

@@ -31,7 +31,8 @@ export async function loadClosedEntriesByWeek(
     .where({ userId, deletedAt: null })
     .whereNotNull('clockOut')
     .where(whereOverlapping(firstWeek.previousDay.startMs, lastWeek.endMs))
-    .select(...PRICING_COLUMNS);
+    .select(...PRICING_COLUMNS)
+    .options({ name: 'loadClosedEntries' });
 
   return weeks.map((week) => {
     const [start, end] = [toIsoString(week.previousDay.startMs), toIsoString(week.endMs)];

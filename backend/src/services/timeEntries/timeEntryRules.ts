@@ -50,7 +50,8 @@ export async function listOverlappingEntries(
     .where({ userId: entry.userId, deletedAt: null })
     .whereNot({ id: entry.id })
     .where(whereOverlapping(startMs, endMs))
-    .select<ClockEntry[]>(getClockEntryColumns(database));
+    .select<ClockEntry[]>(getClockEntryColumns(database))
+    .options({ name: 'listOverlappingEntries' });
 
   return candidates.filter((candidate) => {
     const interval = getPaidInterval(candidate, now.getTime());

@@ -1,10 +1,8 @@
-import { addDays, type DateRange } from '@finish-tally/core/calendar';
-import { getCompanyWeek } from '@finish-tally/core/pricing/companyWeek';
+import { addDays, expandToWeeks, getStartOfDayMs, getWeekRange, type DateRange } from '@finish-tally/core/calendar';
 import type { ClockEntry } from '@finish-tally/core/schemas/timeEntry';
 import type { ClockSnapshot, TimeLog } from '@finish-tally/core/schemas/timeLog';
 import type { Knex } from 'knex';
 import { assertCanSeeUser, getToday, type Actor } from '../auth/Actor';
-import { listPricingRates } from '../laborCosts/repriceLabor';
 import { listProjectOptions } from '../projects/projectRows';
 import { getUserRow } from '../users/userQueries';
 import { getClockEntryColumns, whereOverlapping } from './clockEntries';
@@ -14,16 +12,25 @@ export async function getTimeLog(database: Knex, actor: Actor, userId: string, r
   assertCanSeeUser(actor, userId);
   if (userId !== actor.userId) await getUserRow(database, actor.companyId, userId);
 
-  const { startMs } = getCompanyWeek(range.from, actor.company).previousDay;
-  const { endMs } = getCompanyWeek(range.to, actor.company);
-  const entries = await database('timeEntries')
+  const { timeZone, weekStart } = actor.company;
+  const { from, to } = expandToWeeks(range, weekStart);
+  const startMs = getStartOfDayMs(addDays(from, -1), timeZone);
+  const endMs = getStartOfDayMs(addDays(to, 1), timeZone);
+  const entriesQuery = database('timeEntries')
     .where({ userId })
     .where(whereOverlapping(startMs, endMs))
     // An entry that was deleted while open has no end, and would otherwise appear in every later week.
-    .where((query) => void query.whereNull('deletedAt').orWhere('clockIn', '>=', new Date(startMs)))
+    .whereRaw('(deleted_at is null or clock_in >= ?)', [new Date(startMs)])
     .orderBy('clockIn')
-    .select<ClockEntry[]>(getClockEntryColumns(database));
-  return { entries, rates: await listPricingRates(database, userId) };
+    .select<ClockEntry[]>(getClockEntryColumns(database))
+    .options({ name: 'listTimeLogEntries' });
+  const ratesQuery = database('payRates')
+    .where({ userId })
+    .select('hourlyRateCents', 'effectiveFrom')
+    .options({ name: 'listTimeLogRates' });
+
+  const [entries, rates] = await Promise.all([entriesQuery, ratesQuery]);
+  return { entries, rates };
 }
 
 /** `hasEmptyQueue` is the phone's report that the server now holds all of its entries. */
@@ -32,7 +39,7 @@ export async function synchronizeClock(database: Knex, actor: Actor, hasEmptyQue
     await database('users').where({ id: actor.userId }).update({ lastSyncedAt: actor.now.toISOString() });
 
   const today = getToday(actor);
-  const { from } = getCompanyWeek(addDays(today, -7), actor.company);
+  const { from } = getWeekRange(addDays(today, -7), actor.company.weekStart);
   const timeLog = await getTimeLog(database, actor, actor.userId, { from, to: addDays(today, 1) });
   return { ...timeLog, from, projects: await listProjectOptions(database, actor.companyId, { status: 'active' }) };
 }

@@ -20,13 +20,17 @@ export function assertDeviceClockPlausible({ clockIn, clockOut }: TimeEntryUploa
   }
 }
 
+export function isTooOld(clockIn: string, now: Date): boolean {
+  return toEpochMs(clockIn) < now.getTime() - MAX_UPLOAD_AGE_MS;
+}
+
 /** The rules for an id that the server has not seen. A known entry can always be completed. */
 export async function assertNewUploadAllowed(
   database: Knex,
   actor: Actor,
   { clockIn, projectId }: TimeEntryUpload,
 ): Promise<void> {
-  if (toEpochMs(clockIn) < actor.now.getTime() - MAX_UPLOAD_AGE_MS) {
+  if (isTooOld(clockIn, actor.now)) {
     throw new ValidationError('entry_too_old', `clockIn (${clockIn}) is more than 7 days old`);
   }
   if (actor.deactivatedAt && clockIn >= actor.deactivatedAt) {
