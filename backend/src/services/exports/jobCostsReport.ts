@@ -6,11 +6,11 @@ import type { Knex } from 'knex';
 import { REPORT_LABELS } from '../../documents/reports/reportLabels';
 import type { Actor } from '../auth/Actor';
 import { getCompanyRow } from '../companies/companies';
-import { listProjects } from '../projects/projectQueries';
+import { listProjectsByIds } from '../projects/projectQueries';
 import { sumPeriodCosts } from '../timesheets/periodCosts';
 import { listLaborNotes } from './listLaborNotes';
 import { queryPeriodReceipts } from './receiptsReport';
-import { assertRowLimit, countRows, type Report } from './Report';
+import { assertRowLimit, type Report } from './Report';
 
 /** One row for each project with a cost in the period: that cost, then the project's figures to date. */
 export async function buildJobCostsReport(database: Knex, actor: Actor, query: ReportQuery): Promise<Report> {
@@ -27,8 +27,7 @@ export async function buildJobCostsReport(database: Knex, actor: Actor, query: R
   const materialsByProject = keyBy(materialSums, ({ projectId }) => projectId);
   const projectIds = new Set([...laborSums, ...materialSums].map(({ projectId }) => projectId));
   assertRowLimit(projectIds.size, query.format);
-  const limit = await countRows(database, database('projects').where({ companyId }));
-  const projects = (await listProjects(database, actor, { limit })).items.filter(({ id }) => projectIds.has(id));
+  const projects = await listProjectsByIds(database, actor, [...projectIds]);
   const { laborBurdenPct } = await getCompanyRow(database, companyId);
   const hasBurden = laborBurdenPct > 0;
 

@@ -1,5 +1,6 @@
 import type { Page } from '@finish-tally/core/schemas/page';
 import type { PayStatement, PayStatementListQuery, PayStatementSummary } from '@finish-tally/core/schemas/payStatement';
+import { orderBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
@@ -19,7 +20,7 @@ export async function getPayStatement(database: Knex, actor: Actor, id: string):
   return { ...toPayStatementSummary(row), lines: row.lines, shifts: row.shifts, mailDeliveries };
 }
 
-/** Latest period first. */
+/** Latest period first. Within a page, the statements of one period are in name order. */
 export async function listPayStatements(
   database: Knex,
   actor: Actor,
@@ -28,5 +29,6 @@ export async function listPayStatements(
   const query = database('payStatements').where(getVisibilityFilter(actor, 'payStatements'));
   if (filter.userId) query.where({ userId: filter.userId });
   const page = await fetchPage<PayStatementRow>(query, filter, { table: 'payStatements', sortKey: 'periodEnd' });
-  return { ...page, items: page.items.map(toPayStatementSummary) };
+  const rows = orderBy(page.items, ['periodEnd', 'userName', 'issuedAt'], ['desc', 'asc', 'desc']);
+  return { ...page, items: rows.map(toPayStatementSummary) };
 }

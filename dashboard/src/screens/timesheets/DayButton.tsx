@@ -37,7 +37,7 @@ export function DayButton({ userName, day, onPress }: DayButtonProps): ReactElem
   return (
     <Touchable aria-label={labelParts.join(', ')} onPress={onPress} style={styles.button}>
       {toneColors ? (
-        <Row gap={2} style={[styles.pill, { backgroundColor: colors[toneColors.background] }]}>
+        <Row gap={4} style={[styles.pill, { backgroundColor: colors[toneColors.background] }]}>
           {pills.map(({ icon }) => (
             <Icon key={icon} name={icon} size={15} color={toneColors.foreground} />
           ))}
@@ -54,6 +54,7 @@ export function DayButton({ userName, day, onPress }: DayButtonProps): ReactElem
 
 const styles = StyleSheet.create({
   button: {
+    width: '100%',
     minWidth: MIN_TOUCH_SIZE,
     minHeight: 60,
     alignItems: 'flex-end',

@@ -6,7 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatDecimalHours } from './formatDecimalHours';
 
 /** The width of a frozen column, and its distance from an edge of the grid. */
-export type FrozenPosition = Pick<CSSProperties, 'left' | 'right' | 'width' | 'minWidth'>;
+export interface FrozenPosition {
+  width: number;
+  left?: number;
+  right?: number;
+}
 
 interface GridCellProps {
   /** Makes the cell the header of its row or column. */
@@ -23,6 +27,7 @@ export function GridCell({ scope, frozenPosition, children }: GridCellProps): Re
   const style: CSSProperties = {
     ...CELL_STYLE,
     ...frozenPosition,
+    minWidth: frozenPosition?.width,
     ...(isFrozen && { position: 'sticky', zIndex: 1 }),
     backgroundColor: colors.surface,
     borderTop: scope === 'col' ? undefined : `1px solid ${colors.divider}`,
@@ -42,8 +47,12 @@ export function CellText(props: AppTextProps): ReactElement {
   );
 }
 
+export function EmptyCellText(): ReactElement {
+  return <CellText color="mutedText">–</CellText>;
+}
+
 export function HoursText({ durationMs, ...props }: AppTextProps & { durationMs: number }): ReactElement {
-  if (durationMs === 0) return <CellText color="mutedText">–</CellText>;
+  if (durationMs === 0) return <EmptyCellText />;
   return <CellText {...props}>{formatDecimalHours(durationMs)}</CellText>;
 }
 

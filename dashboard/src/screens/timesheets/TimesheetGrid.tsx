@@ -5,6 +5,7 @@ import { Avatar } from '@finish-tally/frontend/src/components/basics/Avatar';
 import { Card } from '@finish-tally/frontend/src/components/layouts/Card';
 import { Column, Row } from '@finish-tally/frontend/src/components/layouts/Stack';
 import { useFormat } from '@finish-tally/frontend/src/hooks/useFormat';
+import { sumBy } from 'es-toolkit/math';
 import type { CSSProperties, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +14,7 @@ import type { WorkerDay } from './DaySheet';
 import { CellText, GridCell, HoursText } from './GridCell';
 import { useTotalColumns } from './useTotalColumns';
 
-const WORKER_COLUMN = { left: 0, width: 190, minWidth: 190 };
+const WORKER_COLUMN = { left: 0, width: 190 };
 
 function WorkerCell({ row }: { row: TimesheetRow }): ReactElement {
   const { t } = useTranslation();
@@ -54,7 +55,9 @@ export function TimesheetGrid({
 
   return (
     <Card style={styles.card}>
-      <div style={SCROLL_STYLE}>
+      <div
+        style={{ ...SCROLL_STYLE, scrollPaddingRight: sumBy(totalColumns, (column) => column.frozenPosition.width) }}
+      >
         <table aria-label={t('sections.timesheets')} style={TABLE_STYLE}>
           <thead>
             <tr>
@@ -117,7 +120,8 @@ export function TimesheetGrid({
   );
 }
 
-const SCROLL_STYLE: CSSProperties = { overflowX: 'auto' };
+// The scroll padding keeps a focused cell clear of the frozen columns.
+const SCROLL_STYLE: CSSProperties = { overflowX: 'auto', scrollPaddingLeft: WORKER_COLUMN.width };
 const TABLE_STYLE: CSSProperties = { width: '100%', borderSpacing: 0 };
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 10, paddingVertical: 2 },

@@ -1,5 +1,6 @@
 import { getWeekRange } from '@finish-tally/core/calendar';
 import { TIMESHEET_FLAGS, timesheetSchema, type Timesheet } from '@finish-tally/core/schemas/timesheet';
+import { AppText } from '@finish-tally/frontend/src/components/basics/AppText';
 import { Button } from '@finish-tally/frontend/src/components/basics/Button';
 import { Pill } from '@finish-tally/frontend/src/components/basics/Pill';
 import { PeriodPicker } from '@finish-tally/frontend/src/components/forms/PeriodPicker';
@@ -24,15 +25,20 @@ import { TimesheetGrid } from './TimesheetGrid';
 import { TimesheetSummary } from './TimesheetSummary';
 import { useFlagPills } from './useFlagPills';
 
-function FlagLegend({ rows }: Pick<Timesheet, 'rows'>): ReactElement | null {
+const MAX_DAY_COUNT_WITHOUT_SCROLLING = 7;
+
+function GridLegend({ timesheet: { rows, dayTotals } }: { timesheet: Timesheet }): ReactElement | null {
+  const { t } = useTranslation();
   const flagPills = useFlagPills();
   const usedFlags = new Set(rows.flatMap(({ days }) => days.flatMap(({ flags }) => flags)));
-  if (usedFlags.size === 0) return null;
+  const isScrollable = dayTotals.length > MAX_DAY_COUNT_WITHOUT_SCROLLING;
+  if (usedFlags.size === 0 && !isScrollable) return null;
   return (
     <Row wrap gap={8}>
       {TIMESHEET_FLAGS.filter((flag) => usedFlags.has(flag)).map((flag) => (
         <Pill key={flag} {...flagPills[flag]} />
       ))}
+      {isScrollable && <AppText variant="secondary">{t('timesheets.scrollHint')}</AppText>}
     </Row>
   );
 }
@@ -49,7 +55,7 @@ function TimesheetContent({ timesheet, projectId }: { timesheet: Timesheet; proj
       <TimesheetSummary timesheet={timesheet} />
       <UnpricedNotice unpricedMs={timesheet.totals.unpricedMs} />
       <TimesheetGrid timesheet={timesheet} onSelectDay={setSelectedDay} />
-      <FlagLegend rows={timesheet.rows} />
+      <GridLegend timesheet={timesheet} />
       <ProjectHoursCard projects={timesheet.projects} />
       {selectedDay && <DaySheet {...selectedDay} projectId={projectId} onClose={() => setSelectedDay(undefined)} />}
     </>

@@ -2,7 +2,7 @@ import type { LaborTotals } from '@finish-tally/core/pricing/laborTotals';
 import { useLaborCostText } from '@finish-tally/frontend/src/hooks/useLaborCostText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CellText, HoursText, type FrozenPosition } from './GridCell';
+import { CellText, EmptyCellText, HoursText, type FrozenPosition } from './GridCell';
 
 const HOURS_COLUMN_WIDTH = 96;
 const GROSS_COLUMN_WIDTH = 124;
@@ -11,10 +11,6 @@ interface TotalColumn {
   title: string;
   frozenPosition: FrozenPosition;
   renderCell: (totals: LaborTotals) => ReactElement;
-}
-
-function getFrozenPosition(right: number, width: number): FrozenPosition {
-  return { right, width, minWidth: width };
 }
 
 /** The columns at the grid's right edge. Double time has one only when the period has any. */
@@ -31,14 +27,15 @@ export function useTotalColumns(periodTotals: LaborTotals): TotalColumn[] {
       const color = type === 'regular' ? 'text' : 'warning';
       return {
         title: t(`common.${type}`),
-        frozenPosition: getFrozenPosition(right, HOURS_COLUMN_WIDTH),
+        frozenPosition: { right, width: HOURS_COLUMN_WIDTH },
         renderCell: (totals) => <HoursText variant="strong" color={color} durationMs={totals[`${type}Ms`]} />,
       };
     }),
     {
       title: t('payStatement.grossPay'),
-      frozenPosition: getFrozenPosition(0, GROSS_COLUMN_WIDTH),
-      renderCell: (totals) => <CellText variant="strong">{getCostText(totals)}</CellText>,
+      frozenPosition: { right: 0, width: GROSS_COLUMN_WIDTH },
+      renderCell: (totals) =>
+        totals.durationMs === 0 ? <EmptyCellText /> : <CellText variant="strong">{getCostText(totals)}</CellText>,
     },
   ];
 }

@@ -12,6 +12,7 @@ export const reports = {
     shiftCount_other: '{{count}} shifts',
     pendingRequest: 'Time fix waiting',
     hoursByProject: 'Hours by project',
+    scrollHint: 'Scroll the table sideways for more days.',
     addShift: 'Add a shift',
     noShifts: 'No shifts on this day.',
     emptyTitle: 'No hours in this period',

@@ -14,6 +14,7 @@ export const reports: typeof english = {
     shiftCount_other: '{{count}} turnos',
     pendingRequest: 'Corrección pendiente',
     hoursByProject: 'Horas por trabajo',
+    scrollHint: 'Desliza la tabla hacia los lados para ver más días.',
     addShift: 'Agregar un turno',
     noShifts: 'No hay turnos este día.',
     emptyTitle: 'No hay horas en este periodo',

@@ -1,11 +1,26 @@
 import { formatDuration, formatMoney } from '@finish-tally/core/formatting';
 import { getStatementPeriod } from '@finish-tally/core/payroll/payPeriods';
+import type { PayDurations } from '@finish-tally/core/pricing/pricingTypes';
 import type { PayStatementSummary } from '@finish-tally/core/schemas/payStatement';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/basics/Pill';
 import type { TableColumn } from '../../../components/lists/Table';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
+
+/** Double time counts as overtime here. */
+export function useDurationColumns(): TableColumn<PayDurations>[] {
+  const { t } = useTranslation();
+  return [
+    { title: t('common.regular'), align: 'right', renderCell: ({ regularMs }) => formatDuration(regularMs) },
+    {
+      title: t('common.overtime'),
+      align: 'right',
+      renderCell: ({ overtimeMs, doubleTimeMs }) =>
+        overtimeMs + doubleTimeMs > 0 ? formatDuration(overtimeMs + doubleTimeMs) : '–',
+    },
+  ];
+}
 
 export function usePayStatementColumns(): TableColumn<PayStatementSummary>[] {
   const { t } = useTranslation();
@@ -26,13 +41,7 @@ export function usePayStatementColumns(): TableColumn<PayStatementSummary>[] {
           <Pill tone="success" label={t('payStatement.issued')} />
         ),
     },
-    { title: t('common.regular'), align: 'right', renderCell: ({ regularMs }) => formatDuration(regularMs) },
-    {
-      title: t('common.overtime'),
-      align: 'right',
-      renderCell: ({ overtimeMs, doubleTimeMs }) =>
-        overtimeMs + doubleTimeMs > 0 ? formatDuration(overtimeMs + doubleTimeMs) : '–',
-    },
+    ...useDurationColumns(),
     {
       title: t('payStatement.grossPay'),
       align: 'right',

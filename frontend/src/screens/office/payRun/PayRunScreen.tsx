@@ -11,17 +11,19 @@ import { Notice } from '../../../components/states/Notice';
 import { QueryPlaceholder } from '../../../components/states/QueryContent';
 import { StaleDataNotice } from '../../../components/states/StaleDataNotice';
 import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { usePeriodParams } from '../../../hooks/usePeriodParams';
 import { useToday } from '../../../hooks/useTime';
 import { PayBreakdown } from '../../crew/payStatements/PayBreakdown';
+import { IssueControls } from './IssueControls';
 import { PayProblemLinks } from './PayProblemLinks';
-import { PayRunFooter } from './PayRunFooter';
 import { PayRunList } from './PayRunList';
 import { getPreviewStatus, isRateNeeded } from './previewStatus';
 
 /** Previews and issues the statements of one period, for the whole crew or for one worker. */
 export function PayRunScreen(): ReactElement {
   const { t } = useTranslation();
+  const isDesktop = useIsDesktop();
   const today = useToday();
   const { period, filter, setParams } = usePeriodParams(getLastWeek);
   const query = useApiQuery('/pay-runs/preview', payRunPreviewSchema, {
@@ -42,14 +44,11 @@ export function PayRunScreen(): ReactElement {
     );
   }
 
+  const controls = canIssue && (
+    <IssueControls period={period} readyPreviews={readyPreviews} isSingleWorker={isSingleWorker} />
+  );
   return (
-    <Screen
-      title={t('payRun.title')}
-      isNarrow
-      footer={
-        canIssue && <PayRunFooter period={period} readyPreviews={readyPreviews} isSingleWorker={isSingleWorker} />
-      }
-    >
+    <Screen title={t('payRun.title')} accessory={isDesktop && controls} footer={!isDesktop && controls}>
       <ScrollContent>
         <ListToolbar>
           <PeriodPicker period={period} onChange={setParams} />

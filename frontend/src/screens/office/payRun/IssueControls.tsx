@@ -4,27 +4,32 @@ import { payStatementPageSchema, type PayStatementPreview } from '@finish-tally/
 import { sumBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/basics/Button';
+import { Figure } from '../../../components/basics/Figure';
 import { DetailRow } from '../../../components/lists/DetailRow';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsDesktop } from '../../../hooks/useIsDesktop';
 
-interface PayRunFooterProps {
+interface IssueControlsProps {
   period: DateRange;
   readyPreviews: PayStatementPreview[];
   /** True when one worker is chosen. Their statement opens once it is issued. */
   isSingleWorker: boolean;
 }
 
-export function PayRunFooter({ period, readyPreviews, isSingleWorker }: PayRunFooterProps): ReactElement {
+export function IssueControls({ period, readyPreviews, isSingleWorker }: IssueControlsProps): ReactElement {
   const { t } = useTranslation();
   const { api, isReadOnly } = useSession();
   const navigation = useAppNavigation();
+  const isDesktop = useIsDesktop();
   const dates = useFormat().dateRange(period);
   const count = readyPreviews.length;
   const total = formatMoney(sumBy(readyPreviews, (preview) => preview.totalCents));
+  const totalProps = { label: t('payStatement.grossPay'), value: total };
   const input = {
     periodStart: period.from,
     periodEnd: period.to,
@@ -45,7 +50,13 @@ export function PayRunFooter({ period, readyPreviews, isSingleWorker }: PayRunFo
 
   return (
     <>
-      {!isSingleWorker && <DetailRow isTotal label={t('payStatement.grossPay')} value={total} />}
+      {isDesktop ? (
+        <View>
+          <Figure {...totalProps} />
+        </View>
+      ) : (
+        <DetailRow isTotal {...totalProps} />
+      )}
       <Button
         label={isSingleWorker ? t('payRun.issueOne') : t('payRun.issueCount', { count })}
         disabled={isReadOnly}
