@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { HOUR_MS } from '@finish-tally/core/calendar';
 import { stringify, type Options } from 'csv-stringify/sync';
-import { chunk } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 import type { ColumnType, DataTable } from '../dataTable';
 
 /** The event loop serves other requests between batches of this many rows. */
@@ -12,7 +12,7 @@ export interface CsvOptions {
   hasByteOrderMark?: boolean;
 }
 
-function formatCsvNumber(value: number, type: ColumnType | undefined): string {
+function formatCsvNumber(value: number, type: ColumnType): string {
   if (type === 'money') return (value / 100).toFixed(2);
   if (type === 'hours') return (value / HOUR_MS).toFixed(2);
   return String(value);
@@ -22,13 +22,15 @@ export async function renderCsv(
   { columns, rows }: Omit<DataTable, 'totals'>,
   { hasByteOrderMark = false }: CsvOptions = {},
 ): Promise<Buffer> {
+  // Hours and rates repeat from row to row, and a look-up costs less than toFixed.
+  const formatters = columns.map(({ type }) => memoize((value: number) => formatCsvNumber(value, type)));
   const options: Options = {
     record_delimiter: 'windows',
     // Otherwise a field that contains a lone \n or \r is not quoted.
     quote_record_delimiter: true,
     // A leading minus sign is not escaped in a cell that was a number before `cast`.
     escape_formulas: true,
-    cast: { number: (value, { index }) => formatCsvNumber(value, columns[index]?.type) },
+    cast: { number: (value, { index }) => (formatters[index] ?? String)(value) },
   };
 
   const headers = columns.map((column) => column.header);

@@ -81,8 +81,8 @@ export function buildPayStatementDocument(
   const { userName, lines, shifts, adjustmentCents, issuedAt, voidedAt } = statement;
   const labels = PAY_STATEMENT_LABELS[language];
   const formatInstant = (instant: string): string => formatDate(getLocalDate(instant, timeZone), language, 'withYear');
+  const hasPartialShift = shifts.some((shift) => shift.isPartial);
   const notes = compact([
-    shifts.some((shift) => shift.isPartial) && labels.partialShiftNote,
     lines.some((line) => line.type === 'overtimeSupplement') && labels.supplementNote,
     adjustmentCents !== 0 && labels.adjustmentNote,
     labels.grossPayNote,
@@ -102,8 +102,9 @@ export function buildPayStatementDocument(
       { type: 'parties', items: [{ label: labels.worker, name: userName }] },
       buildSummary(statement, language),
       buildEarningsTable(statement, language),
-      ...(shifts.length > 0 ? [buildShiftsTable(statement, language)] : []),
       { type: 'paragraph', text: notes.join('\n'), isFinePrint: true },
+      ...(shifts.length > 0 ? [buildShiftsTable(statement, language)] : []),
+      { type: 'paragraph', text: hasPartialShift ? labels.partialShiftNote : null, isFinePrint: true },
     ],
   };
 }

@@ -31,6 +31,7 @@ const english = {
   repaid: 'Repaid',
   noAmount: 'No amount',
   possibleDuplicate: 'Possible duplicate',
+  roundingNote: 'Pay is rounded by the week, so one entry can differ from hours times rate by a cent.',
   unpricedNote: 'Pay leaves out hours that have no rate yet.',
   openEntriesNote: 'The period’s figures leave out shifts that are still open.',
 };
@@ -67,6 +68,7 @@ export const REPORT_LABELS: Record<Language, typeof english> = {
     repaid: 'Pagado',
     noAmount: 'Sin monto',
     possibleDuplicate: 'Posible duplicado',
+    roundingNote: 'El pago se redondea por semana, así que un turno puede diferir un centavo de horas por tarifa.',
     unpricedNote: 'El pago no incluye las horas que aún no tienen tarifa.',
     openEntriesNote: 'Las cifras del periodo no incluyen los turnos que siguen abiertos.',
   },

@@ -12,10 +12,17 @@ const MIN_COLUMN_WIDTH = 10;
 const MAX_COLUMN_WIDTH = 60;
 const COLUMN_PADDING = 3;
 
+/** Separates left-aligned text from the right-aligned number before it. */
+function getIndent(columns: DataColumn[], index: number): number | undefined {
+  const previousColumn = columns[index - 1];
+  return columns[index]?.type === 'text' && previousColumn && isNumericColumn(previousColumn) ? 1 : undefined;
+}
+
 function buildHeaderRows({ titleRows = [], columns }: Worksheet): Row[] {
-  const headerRow = columns.map((column): CellObject => ({
+  const headerRow = columns.map((column, index): CellObject => ({
     value: column.header,
     align: isNumericColumn(column) ? 'right' : 'left',
+    indent: getIndent(columns, index),
     fontWeight: 'bold',
     textColor: LIGHT_COLORS.onHeader,
     backgroundColor: LIGHT_COLORS.header,
@@ -23,7 +30,7 @@ function buildHeaderRows({ titleRows = [], columns }: Worksheet): Row[] {
   const [title, ...subtitles] = titleRows;
   if (title === undefined) return [headerRow];
   return [
-    [{ value: title, fontWeight: 'bold', fontSize: 16 }],
+    [{ value: title, fontWeight: 'bold', fontSize: 16, height: 24 }],
     ...subtitles.map((value) => [{ value, textColor: LIGHT_COLORS.mutedText }]),
     [],
     headerRow,
@@ -31,7 +38,11 @@ function buildHeaderRows({ titleRows = [], columns }: Worksheet): Row[] {
 }
 
 function buildRow(row: DataCell[], columns: DataColumn[]): CellObject[] {
-  return columns.map((column, index) => buildCell(row[index] ?? null, column));
+  return columns.map((column, index) => {
+    const cell = buildCell(row[index] ?? null, column);
+    const indent = getIndent(columns, index);
+    return indent ? { ...cell, indent } : cell;
+  });
 }
 
 function buildBodyRows({ columns, rows, totals }: Worksheet): Row[] {
@@ -67,5 +78,5 @@ export function renderWorkbook(workbook: Workbook): Promise<Buffer> {
       stickyRowsCount: headerRows.length,
     };
   });
-  return writeExcelFile(sheets).toBuffer();
+  return writeExcelFile(sheets, { fontFamily: 'Arial', fontSize: 10 }).toBuffer();
 }

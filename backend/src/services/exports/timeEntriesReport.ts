@@ -68,6 +68,6 @@ export async function buildTimeEntriesReport(database: Knex, actor: Actor, query
       { header: labels.note, type: 'text' },
     ],
     rows,
-    notes: await listLaborNotes(database, actor, query),
+    notes: [labels.roundingNote, ...(await listLaborNotes(database, actor, query))],
   };
 }
