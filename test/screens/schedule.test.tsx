@@ -88,6 +88,17 @@ describe("a worker's phone", () => {
     expect(await screen.findByText('418 Maple St')).toBeOnTheScreen();
   });
 
+  it('leaves a notification undelivered when alerts are not allowed, so that it is mailed', async () => {
+    await createAssignment(company);
+    const phone = createTestPhone(server);
+    phone.services.notifications.requestPermission = async () => false;
+    await launchAs(company.worker, undefined, phone);
+
+    await (await phone.launch()).synchronize();
+
+    expect((await company.worker.get('/notifications/summary')).undelivered).toHaveLength(1);
+  });
+
   it('opens the path of the notification that launched the app', async () => {
     await createAssignment(company, { note: 'Gate code 4412' });
     const phone = createTestPhone(server);

@@ -37,7 +37,8 @@ test('double booking', async ({ page, t, server, openScreen, capture }) => {
   await capture('schedule-remove');
 });
 
-test('empty states', async ({ server, openScreen, capture }) => {
+test('empty states', async ({ context, server, openScreen, capture }) => {
+  await context.grantPermissions([]);
   const owner = await createOwner(server);
   await openScreen(owner, '/schedule');
   await capture('schedule-board-empty');

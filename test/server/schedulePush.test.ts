@@ -42,7 +42,10 @@ it('lists five days and counts the rest', async () => {
   await createAssignmentBatch(company, { dates: listDates({ from: '2027-01-11', to: '2027-01-17' }) });
 
   const [{ body }] = await waitForPushes(worker);
-  expect(body.split('\n').slice(4)).toEqual(['Fri, Jan 15, 7:00 AM · Maple St. repaint', 'and 2 more']);
+  expect(body.split('\n')).toEqual([
+    'Mon, Jan 11, 7:00 AM · Maple St. repaint',
+    'Also Tue, Jan 12 · Wed, Jan 13 · Thu, Jan 14 · Fri, Jan 15 and 2 more',
+  ]);
 });
 
 it('gives the previous time after an edit', async () => {

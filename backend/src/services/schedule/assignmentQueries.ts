@@ -9,8 +9,8 @@ import { getToday, getVisibilityFilter, type Actor } from '../auth/Actor';
 /** In order of start. A deactivated user's assignments are kept but not shown. */
 export function selectAssignments(database: Knex, actor: Actor): Knex.QueryBuilder<object, Assignment[]> {
   return database<object>('assignments')
-    .join('users', 'users.id', 'assignments.userId')
-    .join('projects', 'projects.id', 'assignments.projectId')
+    .join<object, object>('users', 'users.id', 'assignments.userId')
+    .join<object, object>('projects', 'projects.id', 'assignments.projectId')
     .where(getVisibilityFilter(actor, 'assignments'))
     .where('users.active', true)
     .orderByRaw('date, start_time, lower(projects.name), lower(users.name), assignments.id')

@@ -1,6 +1,6 @@
 import { formatDate, formatLocalTime, type Language } from '@finish-tally/core/formatting';
 import type { Assignment } from '@finish-tally/core/schemas/assignment';
-import { compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, groupBy, uniq } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { getToday, type Actor } from '../auth/Actor';
 import { notifyUser } from '../notifications/createNotifications';
@@ -11,7 +11,7 @@ interface ScheduleChange {
   removed: Assignment[];
 }
 
-const MAX_LISTED_COUNT = 5;
+const MAX_FURTHER_DATE_COUNT = 4;
 
 const TEXTS = {
   en: {
@@ -19,6 +19,7 @@ const TEXTS = {
     edited: 'Your schedule changed',
     removed: 'A job was taken off your schedule',
     formatPrevious: (line: string) => `Was: ${line}`,
+    formatFurtherDates: (dates: string) => `Also ${dates}`,
     formatRemainder: (count: number) => `and ${count} more`,
   },
   es: {
@@ -26,20 +27,24 @@ const TEXTS = {
     edited: 'Tu horario cambió',
     removed: 'Se quitó un trabajo de tu horario',
     formatPrevious: (line: string) => `Antes: ${line}`,
+    formatFurtherDates: (dates: string) => `También ${dates}`,
     formatRemainder: (count: number) => `y ${count} más`,
   },
 };
 
-/** Each line reads `Sat, Jan 9, 7:00 AM · Maple St. repaint`. */
+/** Each job reads `Sat, Jan 9, 7:00 AM · Maple St. repaint`, and its further dates share one more line. */
 function describeAssignments(assignments: Assignment[], language: Language): string[] {
-  const lines = assignments
-    .slice(0, MAX_LISTED_COUNT)
-    .map(
-      ({ date, startTime, projectName }) =>
-        `${formatDate(date, language)}, ${formatLocalTime(startTime)} · ${projectName}`,
-    );
-  const remainingCount = assignments.length - lines.length;
-  return remainingCount > 0 ? [...lines, TEXTS[language].formatRemainder(remainingCount)] : lines;
+  const { formatFurtherDates, formatRemainder } = TEXTS[language];
+  const jobs = groupBy(assignments, ({ projectId, startTime }) => `${projectId} ${startTime}`);
+  return Object.values(jobs).flatMap(([first, ...others]) => {
+    if (!first) return [];
+    const line = `${formatDate(first.date, language)}, ${formatLocalTime(first.startTime)} · ${first.projectName}`;
+    if (others.length === 0) return [line];
+
+    const dates = others.slice(0, MAX_FURTHER_DATE_COUNT).map(({ date }) => formatDate(date, language));
+    const remainder = others.length > dates.length ? ` ${formatRemainder(others.length - dates.length)}` : '';
+    return [line, formatFurtherDates(dates.join(' · ') + remainder)];
+  });
 }
 
 function describeChange({ added, removed }: ScheduleChange, language: Language): { title: string; body: string } {

@@ -23,6 +23,7 @@ export const schedule = {
     assignCrew: 'Assign crew',
     edit: 'Edit assignment',
     who: 'Who’s going?',
+    wholeCrew: 'Whole crew',
     whichDays: 'Which days?',
     whoAndWhen: 'Who and when',
     job: 'The job',

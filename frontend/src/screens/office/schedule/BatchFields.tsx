@@ -1,6 +1,6 @@
 import { getWeekday, getWeekRange } from '@finish-tally/core/calendar';
 import type { AssignmentBatch } from '@finish-tally/core/schemas/assignment';
-import { xor } from 'es-toolkit/array';
+import { difference, union, xor } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,20 +28,28 @@ export function UsersField({ control }: BatchFieldProps): ReactElement {
   } = useController({ control, name: 'userIds' });
   if (!query.data) return <QueryPlaceholder query={query} />;
 
+  const workerIds = query.data.filter(({ role }) => role === 'worker').map(({ id }) => id);
+
+  function renderChip(label: string, ids: string[]): ReactElement {
+    const isSelected = ids.every((id) => userIds.includes(id));
+    return (
+      <Chip
+        key={ids.join()}
+        role="checkbox"
+        aria-checked={isSelected}
+        label={label}
+        isSelected={isSelected}
+        onPress={() => onChange(isSelected ? difference(userIds, ids) : union(userIds, ids))}
+      />
+    );
+  }
+
   return (
     <Fieldset title={t('schedule.who')}>
       <FieldFrame errorMessage={fieldState.error?.message}>
         <Row wrap gap={8} role="group" aria-label={t('schedule.who')} style={styles.chips}>
-          {query.data.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="checkbox"
-              aria-checked={userIds.includes(id)}
-              label={name}
-              isSelected={userIds.includes(id)}
-              onPress={() => onChange(xor(userIds, [id]))}
-            />
-          ))}
+          {workerIds.length > 1 && renderChip(t('schedule.wholeCrew'), workerIds)}
+          {query.data.map(({ id, name }) => renderChip(name, [id]))}
         </Row>
       </FieldFrame>
     </Fieldset>

@@ -1,10 +1,10 @@
 import type { LocalDate } from '@finish-tally/core/calendar';
 import { formatLocalTime } from '@finish-tally/core/formatting';
 import type { Assignment } from '@finish-tally/core/schemas/assignment';
-import { compact } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/basics/AppText';
 import { Avatar } from '../../../components/basics/Avatar';
 import { Pill } from '../../../components/basics/Pill';
@@ -22,12 +22,22 @@ function AssignmentRow({ assignment, board }: { assignment: Assignment; board: B
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const warning = useAssignmentWarning(assignment, board.assignments);
+  const details = (assignment.note ?? warning) && (
+    <>
+      {assignment.note ? (
+        <AppText variant="secondary" numberOfLines={1} style={styles.note}>
+          {assignment.note}
+        </AppText>
+      ) : null}
+      {warning ? <Pill tone="warning" icon="alert-outline" label={warning} /> : null}
+    </>
+  );
   return (
     <ListRow
       leading={<Avatar name={assignment.userName} />}
       title={assignment.userName}
-      subtitle={compact([assignment.projectName, assignment.note]).join(' · ')}
-      pills={warning && <Pill tone="warning" icon="alert-outline" label={warning} />}
+      subtitle={assignment.projectName}
+      pills={details}
       value={formatLocalTime(assignment.startTime)}
       valueCaption={t(assignment.seenAt ? 'schedule.seen' : 'schedule.notSeen')}
       onPress={() => navigation.navigate('EditAssignment', { assignmentId: assignment.id })}
@@ -79,3 +89,5 @@ export function DayBoard({ board, date }: { board: Board; date: LocalDate }): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({ note: { width: '100%', marginTop: -4 } });

@@ -1,6 +1,5 @@
 import type { Assignment } from '@finish-tally/core/schemas/assignment';
-import { createPageSchema } from '@finish-tally/core/schemas/page';
-import { projectOptionSchema } from '@finish-tally/core/schemas/project';
+import { projectOptionPageSchema } from '@finish-tally/core/schemas/project';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +9,6 @@ import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { ResponsiveColumns } from '../../../components/layouts/ResponsiveColumns';
 import { useApiQuery } from '../../../hooks/useApiQuery';
-
-const projectOptionPageSchema = createPageSchema(projectOptionSchema);
 
 /** The fields that both assignment forms have. It needs a FormProvider. */
 export function JobFields({ assignment }: { assignment?: Assignment }): ReactElement {

@@ -6,29 +6,14 @@ import { Button, type Command } from '../../../components/basics/Button';
 import { IconButton } from '../../../components/basics/IconButton';
 import { Screen } from '../../../components/layouts/Screen';
 import { PeriodStepper } from '../../../components/navigation/PeriodStepper';
-import { EmptyState } from '../../../components/states/EmptyState';
-import { QueryContent } from '../../../components/states/QueryContent';
-import { useAppNavigation, useOpenPath } from '../../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { useToday } from '../../../hooks/useTime';
+import { BoardContent } from './BoardContent';
 import { DateStrip } from './DateStrip';
-import { DayBoard } from './DayBoard';
-import { useBoard, type Board } from './useBoard';
-import { WEEK_GRID_MIN_WIDTH, WeekGrid } from './WeekGrid';
-
-function NoCrewState(): ReactElement {
-  const { t } = useTranslation();
-  const openPath = useOpenPath();
-  return (
-    <EmptyState
-      icon="account-group-outline"
-      title={t('schedule.noCrewTitle')}
-      message={t('schedule.noCrewMessage')}
-      action={{ label: t('schedule.inviteCrew'), onPress: () => openPath('/crew/invite') }}
-    />
-  );
-}
+import { useBoard } from './useBoard';
+import { WEEK_GRID_MIN_WIDTH } from './WeekGrid';
 
 function TodayButton({ onPress }: Pick<Command, 'onPress'>): ReactElement {
   const { t } = useTranslation();
@@ -47,11 +32,6 @@ export function ScheduleBoardScreen(): ReactElement {
   // The office plans ahead, so the seven days start today and not with the company week.
   const week = getWeekRange(date, getWeekday(today));
   const query = useBoard(week);
-
-  function renderBoard(board: Board): ReactElement {
-    if (board.users.length === 0) return <NoCrewState />;
-    return isGrid ? <WeekGrid board={board} week={week} /> : <DayBoard board={board} date={date} />;
-  }
 
   const dateStrip = (
     <DateStrip
@@ -85,7 +65,7 @@ export function ScheduleBoardScreen(): ReactElement {
         onPress: () => navigation.navigate('AssignCrew', { date }),
       }}
     >
-      <QueryContent query={query}>{renderBoard}</QueryContent>
+      <BoardContent query={query} week={week} date={date} isGrid={isGrid} />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { listDates, type DateRange, type LocalDate } from '@finish-tally/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/basics/AppText';
 import { Avatar } from '../../../components/basics/Avatar';
 import { IconButton } from '../../../components/basics/IconButton';
-import { RowCard } from '../../../components/layouts/Card';
+import { Card } from '../../../components/layouts/Card';
 import { Column, Row } from '../../../components/layouts/Stack';
 import { createThemedStyles } from '../../../hooks/useColors';
 import { useFormat } from '../../../hooks/useFormat';
@@ -47,38 +47,44 @@ function DateHeading({ board, date }: { board: Board; date: LocalDate }): ReactE
   );
 }
 
-/** The desktop's board: one row for each user and one column for each date. */
+/** The desktop's board: one row for each user and one column for each date. The dates stay in view as it scrolls. */
 export function WeekGrid({ board, week }: { board: Board; week: DateRange }): ReactElement {
   const styles = useStyles();
   const dates = listDates(week);
   return (
-    <RowCard>
-      <Row gap={0} align="stretch">
-        <View style={styles.nameColumn} />
-        {dates.map((date) => (
-          <DateHeading key={date} board={board} date={date} />
+    <Card style={styles.grid}>
+      <ScrollView tabIndex={0} stickyHeaderIndices={[0]}>
+        <View>
+          <Row gap={0} align="stretch" style={styles.row}>
+            <View style={styles.nameColumn} />
+            {dates.map((date) => (
+              <DateHeading key={date} board={board} date={date} />
+            ))}
+          </Row>
+        </View>
+        {board.users.map((user) => (
+          <Row key={user.id} gap={0} align="stretch" style={styles.row}>
+            <Column gap={4} align="center" justify="center" style={styles.nameColumn}>
+              <Avatar name={user.name} />
+              <AppText variant="label" align="center" style={styles.name}>
+                {user.name}
+              </AppText>
+            </Column>
+            {dates.map((date) => (
+              <View key={date} style={styles.dateColumn}>
+                <WeekGridCell board={board} user={user} date={date} />
+              </View>
+            ))}
+          </Row>
         ))}
-      </Row>
-      {board.users.map((user) => (
-        <Row key={user.id} gap={0} align="stretch">
-          <Column gap={4} align="center" justify="center" style={styles.nameColumn}>
-            <Avatar name={user.name} />
-            <AppText variant="label" align="center" style={styles.name}>
-              {user.name}
-            </AppText>
-          </Column>
-          {dates.map((date) => (
-            <View key={date} style={styles.dateColumn}>
-              <WeekGridCell board={board} user={user} date={date} />
-            </View>
-          ))}
-        </Row>
-      ))}
-    </RowCard>
+      </ScrollView>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  grid: { flexShrink: 1, padding: 0, overflow: 'hidden' },
+  row: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   nameColumn: { width: 104, padding: 8 },
   name: { maxWidth: '100%' },
   dateColumn: { flex: 1, padding: 4, borderLeftWidth: 1, borderColor: colors.divider },

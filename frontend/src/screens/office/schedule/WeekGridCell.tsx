@@ -31,9 +31,14 @@ function AssignmentTile({ assignment, board }: { assignment: Assignment; board: 
       <AppText variant="label" color={color} numberOfLines={2}>
         {projectName}
       </AppText>
-      <AppText variant="caption" color={color} numberOfLines={2}>
-        {note ? `${formatLocalTime(startTime)} · ${note}` : formatLocalTime(startTime)}
+      <AppText variant="caption" color={color}>
+        {formatLocalTime(startTime)}
       </AppText>
+      {note ? (
+        <AppText variant="caption" color={color} numberOfLines={1}>
+          {note}
+        </AppText>
+      ) : null}
       {warning ? (
         <AppText variant="label" color={color}>
           {warning}
