@@ -88,6 +88,15 @@ describe('a reading', () => {
     expect(await uploadAndRead()).toMatchObject({ purchaseDate: '2027-01-08' });
   });
 
+  it.each([
+    ["JC MILLER'S PAINT", "JC Miller's Paint"],
+    ['PPG Paints', 'PPG Paints'],
+  ])('stores the vendor %s as %s', async (vendor, expectedVendor) => {
+    receiptReader.readReceipt.mockResolvedValue({ ...READING, vendor });
+
+    expect(await uploadAndRead()).toMatchObject({ vendor: expectedVendor });
+  });
+
   it('is given the company’s past vendors', async () => {
     await addReceipt(company, { amountCents: 500, vendor: 'Gem City Lumber' });
 

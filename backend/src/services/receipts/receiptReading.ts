@@ -1,5 +1,5 @@
 import { countDaysBetween, type LocalDate } from '@finish-tally/core/calendar';
-import { compact, uniq } from 'es-toolkit';
+import { capitalize, compact, uniq } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { Dependencies } from '../../dependencies';
 import type { ReceiptReading } from '../../external/ReceiptReader';
@@ -23,6 +23,12 @@ async function listKnownVendors(database: Knex, companyId: string): Promise<stri
   return uniq(compact(vendors));
 }
 
+/** Most receipts print the vendor in capitals. Words of one or two letters are taken for initials. */
+function formatVendor(vendor: string | null): string | null {
+  if (!vendor || vendor !== vendor.toUpperCase()) return vendor;
+  return vendor.replace(/\p{L}[\p{L}']{2,}/gu, (word) => capitalize(word));
+}
+
 function choosePurchaseDate(row: ReceiptRow, printedDate: LocalDate | null): LocalDate {
   if (row.isDateTyped || !printedDate) return row.purchaseDate;
   const ageDays = countDaysBetween(printedDate, row.purchaseDate);
@@ -35,7 +41,7 @@ function toReadingChanges(row: ReceiptRow, reading: ReceiptReading): ReceiptChan
     isReading: false,
     amountCents: row.amountCents ?? reading.amountCents,
     needsReview: row.amountCents === null && reading.amountCents !== null,
-    vendor: row.vendor ?? reading.vendor,
+    vendor: row.vendor ?? formatVendor(reading.vendor),
     purchaseDate: choosePurchaseDate(row, reading.purchaseDate),
     ocrConfidence: reading.ocrConfidence,
     isReadingVerified: reading.isAmountVerified,

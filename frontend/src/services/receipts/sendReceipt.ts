@@ -1,4 +1,4 @@
-import { receiptSchema, type Receipt } from '@finish-tally/core/schemas/receipt';
+import { receiptPageSchema, receiptSchema, type Receipt } from '@finish-tally/core/schemas/receipt';
 import type { ProgressListener } from '../api/ApiClient';
 import { ApiError, isRejection } from '../api/ApiError';
 import { getQueryOptions } from '../api/getQueryOptions';
@@ -71,5 +71,7 @@ export async function sendReceipt(
 
   // Open lists take the change before the queue drops it, so one of the two always shows the receipt.
   await queryClient.invalidateQueries({ queryKey: ['/receipts'] });
+  // An uploaded photo that is not saved yet stays listed if the signal is lost from here on.
+  await queryClient.prefetchQuery(getQueryOptions(api, '/receipts', receiptPageSchema, { view: 'unfinished' }));
   if (payload.photoFileName) await photos.deletePhoto(payload.photoFileName);
 }

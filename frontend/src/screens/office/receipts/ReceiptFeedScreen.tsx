@@ -39,34 +39,32 @@ export function ReceiptFeedScreen(): ReactElement {
   const payee = view === 'owed' && !projectId && userOptions.find(({ value }) => value === userId);
 
   const header = (
-    <>
-      <ListToolbar>
-        <FilterChip
-          label={t('receipts.employee')}
-          allLabel={t('common.everyone')}
-          options={userOptions}
-          value={userId}
-          onChange={(value) => changeFilter({ userId: value })}
-        />
-        <FilterChip
-          label={t('common.project')}
-          allLabel={t('common.allProjects')}
-          options={projectOptions}
-          value={projectId}
-          onChange={(value) => changeFilter({ projectId: value })}
-        />
-        <FilterChip
-          label={t('common.status')}
-          allLabel={t('receipts.anyStatus')}
-          options={FILTER_VIEWS.map((value) => ({ value, label: t(`receiptFlags.${value}`) }))}
-          value={view}
-          onChange={(value) => changeFilter({ view: value })}
-        />
-      </ListToolbar>
+    <ListToolbar>
+      <FilterChip
+        label={t('receipts.employee')}
+        allLabel={t('common.everyone')}
+        options={userOptions}
+        value={userId}
+        onChange={(value) => changeFilter({ userId: value })}
+      />
+      <FilterChip
+        label={t('common.project')}
+        allLabel={t('common.allProjects')}
+        options={projectOptions}
+        value={projectId}
+        onChange={(value) => changeFilter({ projectId: value })}
+      />
+      <FilterChip
+        label={t('common.status')}
+        allLabel={t('receipts.anyStatus')}
+        options={FILTER_VIEWS.map((value) => ({ value, label: t(`receiptFlags.${value}`) }))}
+        value={view}
+        onChange={(value) => changeFilter({ view: value })}
+      />
       {payee && page && page.totalCount > 0 && (
         <RepayAllButton userId={payee.value} userName={payee.label} totalCents={page.totalCents} />
       )}
-    </>
+    </ListToolbar>
   );
   const { content, action } = useReceiptList({
     query: userId || view ? savedQuery : queryWithPending,

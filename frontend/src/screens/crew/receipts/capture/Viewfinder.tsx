@@ -75,7 +75,7 @@ export function Viewfinder({ camera, ref, isTorchOn, onReadyChange }: Viewfinder
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  failure: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  failure: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 16 },
   viewfinder: { flex: 1, alignItems: 'center', gap: 12, padding: 16, paddingTop: 24 },
   guide: { flex: 1, width: '88%', maxWidth: 420, borderWidth: 3, borderRadius: CARD_RADIUS, borderColor: colors.text },
   hint: { paddingVertical: 8, paddingHorizontal: 16, borderRadius: CARD_RADIUS, backgroundColor: colors.background },

@@ -1,5 +1,6 @@
 import { getLocalDate } from '@finish-tally/core/calendar';
 import { receiptFieldsSchema, type ReceiptFields } from '@finish-tally/core/schemas/receipt';
+import { useEffect } from 'react';
 import { useSession } from '../../../../contexts/SessionContext';
 import { useLocalClock } from '../../../../hooks/useLocalClock';
 import { useEditForm } from '../../../../hooks/useSchemaForm';
@@ -42,5 +43,8 @@ export function useDraftForm(
     isReimbursable: receipt?.isReimbursable ?? false,
   };
   const schema = hasUsablePhoto ? receiptFieldsSchema : typedReceiptSchema;
-  return { form: useEditForm(schema, { ...prefilledValues, ...local?.details }), prefilledValues };
+  const form = useEditForm(schema, { ...prefilledValues, ...local?.details });
+  const { clearErrors } = form;
+  useEffect(() => clearErrors('amountCents'), [clearErrors, schema]);
+  return { form, prefilledValues };
 }

@@ -38,13 +38,15 @@ function ReceiptLayout({ receipt, query, children }: ReceiptProps & { children: 
   return (
     <>
       <StaleDataNotice query={query} />
-      <ReceiptNotices receipt={receipt} />
       <AppText variant="secondary">
         {t('receiptDetail.addedBy', { name: receipt.userName, time: format.dateTime(receipt.createdAt) })}
       </AppText>
       <ResponsiveColumns>
         {source && <ReceiptPhoto source={source} receipt={receipt} />}
-        <Column>{children}</Column>
+        <Column>
+          <ReceiptNotices receipt={receipt} />
+          {children}
+        </Column>
       </ResponsiveColumns>
     </>
   );

@@ -54,10 +54,11 @@ export function ReceiptPhoto({ source, receipt, action }: ReceiptPhotoProps): Re
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const [frameWidth, setFrameWidth] = useState(0);
+  const [loadedAspectRatio, setLoadedAspectRatio] = useState(3 / 4);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   const frame = { width: frameWidth, height: isDesktop ? DESKTOP_FRAME_HEIGHT : PHONE_FRAME_HEIGHT };
-  const aspectRatio = receipt?.imageAspectRatio ?? 3 / 4;
+  const aspectRatio = receipt?.imageAspectRatio ?? loadedAspectRatio;
   const imageWidth = isDesktop ? Math.min(frame.width, frame.height * aspectRatio) : frame.width;
   const image = positionImage(frame, { width: imageWidth, height: imageWidth / aspectRatio }, receipt?.amountRegion);
 
@@ -70,7 +71,12 @@ export function ReceiptPhoto({ source, receipt, action }: ReceiptPhotoProps): Re
       >
         <Icon name="image-outline" size={48} />
         <View style={[styles.image, image]}>
-          <Image source={source} accessibilityLabel={t('receiptPhoto.title')} style={StyleSheet.absoluteFill} />
+          <Image
+            source={source}
+            accessibilityLabel={t('receiptPhoto.title')}
+            style={StyleSheet.absoluteFill}
+            onLoad={(event) => setLoadedAspectRatio(event.source.width / event.source.height)}
+          />
           {receipt?.amountRegion && (
             <View
               style={[
