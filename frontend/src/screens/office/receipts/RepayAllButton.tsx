@@ -2,6 +2,7 @@ import { formatMoney } from '@finish-tally/core/formatting';
 import { reimbursementSchema, type Reimbursement } from '@finish-tally/core/schemas/receipt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/basics/Button';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAction } from '../../../hooks/useAction';
@@ -26,6 +27,9 @@ export function RepayAllButton({ userName, ...reimbursement }: Reimbursement & {
       disabled={isReadOnly}
       isLoading={repayment.isPending}
       onPress={repayment.run}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { maxWidth: '100%', marginVertical: 4 } });
