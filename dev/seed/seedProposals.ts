@@ -3,6 +3,9 @@ import {
   createChangeOrder,
   sendChangeOrder,
 } from '@finish-tally/backend/services/changeOrders/changeOrderChanges';
+import { createClient } from '@finish-tally/backend/services/clients/clients';
+import { markNotificationsRead } from '@finish-tally/backend/services/notifications/notificationInbox';
+import { createProject } from '@finish-tally/backend/services/projects/projectChanges';
 import { createProposal, sendProposal } from '@finish-tally/backend/services/proposals/proposalChanges';
 import { declineDocument, openDocument, signDocument } from '@finish-tally/backend/services/signatures/clientResponses';
 import { getDocument } from '@finish-tally/backend/services/signatures/signableDocuments';
@@ -13,7 +16,7 @@ import type { Signable } from '@finish-tally/core/schemas/signature';
 import { backdateActor, type SeedContext, type SeedProjectName } from './SeedContext';
 
 interface SampleDocument {
-  project: SeedProjectName;
+  project: SeedProjectName | 'cedar';
   daysAgo: number;
   /** A client answers on the evening of the same day. */
   stage: 'draft' | 'sent' | 'opened' | 'signed' | 'declined' | 'markedApproved';
@@ -23,7 +26,7 @@ type SampleLine = [description: string, quantity: number, unitPriceCents: number
 const VALID_DAY_COUNT = 30;
 
 const PROPOSALS: (SampleDocument & { lines: SampleLine[] })[] = [
-  { project: 'unit12', daysAgo: 44, stage: 'opened', lines: [['Repaint the whole unit', 1, 395_000]] },
+  { project: 'cedar', daysAgo: 44, stage: 'opened', lines: [['Repaint the kitchen and pantry', 1, 395_000]] },
   { project: 'unit12', daysAgo: 27, stage: 'declined', lines: [['Skim coat and repaint the hallway', 640, 425]] },
   { project: 'maple', daysAgo: 24, stage: 'opened', lines: [['Walls only, two coats', 2400, 290]] },
   {
@@ -37,7 +40,7 @@ const PROPOSALS: (SampleDocument & { lines: SampleLine[] })[] = [
     ],
   },
   {
-    project: 'unit12',
+    project: 'cedar',
     daysAgo: 3,
     stage: 'opened',
     lines: [
@@ -46,7 +49,7 @@ const PROPOSALS: (SampleDocument & { lines: SampleLine[] })[] = [
       ['Repeat customer discount', 1, -15_000],
     ],
   },
-  { project: 'unit12', daysAgo: 1, stage: 'sent', lines: [['Kitchen cabinets, brushed finish', 22, 8500]] },
+  { project: 'cedar', daysAgo: 1, stage: 'sent', lines: [['Kitchen cabinets, brushed finish', 22, 8500]] },
   {
     project: 'birch',
     daysAgo: 1,
@@ -88,8 +91,16 @@ async function answerAsClient(
   await signDocument(trx, publicToken, signature, now);
 }
 
+async function createProspect({ trx, actors }: SeedContext): Promise<string> {
+  const actor = backdateActor(actors.maria, 49);
+  const address = '36 Cedar Ln, Beavercreek';
+  const { id: clientId } = await createClient(trx, actor, { name: 'Priya Raman', email: 'raman@example.com', address });
+  return (await createProject(trx, actor, { name: 'Cedar Ln. kitchen', clientId, address })).id;
+}
+
 export async function seedProposals(context: SeedContext): Promise<void> {
-  const { trx, actors, projectIds } = context;
+  const { trx, actors } = context;
+  const projectIds = { ...context.projectIds, cedar: await createProspect(context) };
   for (const sample of PROPOSALS) {
     const actor = backdateActor(actors.maria, sample.daysAgo);
     const { id } = await createProposal(trx, actor, projectIds[sample.project], {
@@ -106,4 +117,5 @@ export async function seedProposals(context: SeedContext): Promise<void> {
     if (sample.stage === 'markedApproved') await approveChangeOrder(trx, actor, id);
     else await answerAsClient(context, await sendChangeOrder(trx, actor, id, {}), sample);
   }
+  for (const actor of [actors.maria, actors.pat]) await markNotificationsRead(trx, actor, {});
 }

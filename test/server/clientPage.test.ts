@@ -10,6 +10,7 @@ import {
   signDocument,
 } from '../support/proposalFixtures';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { uploadLogo } from '../support/uploadLogo';
 
 const server = await setUpTestServer();
 const { database } = server.dependencies;
@@ -177,11 +178,20 @@ describe('the page', () => {
   it('is unchanged by later edits of the company, client and project', async () => {
     const { html: expectedHtml } = await openClientPage(server, proposal);
 
-    await database('companies').where({ id: owner.companyId }).update({ name: 'New name', defaultTerms: 'New terms' });
+    await owner.patch('/company', { name: 'New name', defaultTerms: 'New terms' });
     await owner.patch(`/clients/${proposal.clientId}`, { name: 'New client name' });
     await owner.patch(`/projects/${proposal.projectId}`, { name: 'New project name' });
 
     expect((await openClientPage(server, proposal)).html).toBe(expectedHtml);
+  });
+
+  it('keeps the logo with which it was sent', async () => {
+    await uploadLogo(owner);
+    const brandedProposal = await createSentProposal(company);
+
+    await owner.delete('/company/logo');
+
+    expect((await openClientPage(server, brandedProposal)).html).toContain('<img src="data:image/webp');
   });
 
   it('shows no amount but those of the proposal', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createIssuedApplication, saveSchedule } from '../support/billingFixtures';
 import { createOwner, createProject } from '../support/fixtures';
 import {
   buildLines,
@@ -178,14 +179,33 @@ describe('a signed proposal', () => {
   });
 });
 
+describe('after the first pay application', () => {
+  beforeEach(() => saveSchedule(company));
+
+  it('refuses to send a proposal', async () => {
+    await createIssuedApplication(company, [100_000, 0]);
+
+    await expect(createSentProposal(company)).rejects.toMatchObject({ code: 'contract_has_pay_application' });
+  });
+
+  it('refuses the signature of a proposal that was opened earlier', async () => {
+    const page = await openClientPage(server, await createSentProposal(company));
+    await createIssuedApplication(company, [100_000, 0]);
+
+    expect(await page.accept()).toMatchObject({
+      status: 409,
+      data: expect.stringContaining('can no longer be signed'),
+    });
+  });
+});
+
 describe('the list', () => {
-  it('totals each group beyond the loaded page', async () => {
+  it('totals the pending proposals beyond the loaded page', async () => {
     await Promise.all([createProposal(company), createSentProposal(company), createSentProposal(company)]);
 
-    const { items, groups } = await owner.get('/proposals', { group: 'pending', limit: 1 });
+    const page = await owner.get('/proposals', { group: 'pending', limit: 1 });
 
-    expect(items).toMatchObject([{ status: 'sent' }]);
-    expect(groups).toContainEqual({ group: 'pending', count: 2, totalCents: 1_680_000 });
+    expect(page).toMatchObject({ items: [{ status: 'sent' }], proposalCount: 3, pendingTotalCents: 1_680_000 });
   });
 
   it('puts a proposal past its validUntil in the closed group', async () => {

@@ -77,12 +77,15 @@ export const proposalSchema = signableSchema.extend({
   lines: z.array(proposalLineSchema),
   notes: z.string().nullable(),
   validUntil: z.string().nullable(),
+  /** True once the project has an issued pay application, after which no proposal can be sent or signed. */
+  hasPayApplication: z.boolean(),
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 
 export const proposalPageSchema = createPageSchema(proposalSummarySchema).extend({
-  /** Covers every proposal of the company, whatever the search or page. An empty group is omitted. */
-  groups: z.array(z.object({ group: z.enum(PROPOSAL_GROUPS), count: z.number(), totalCents: z.number() })),
+  /** Both cover every proposal of the company, whatever the filter or page. */
+  proposalCount: z.number(),
+  pendingTotalCents: z.number(),
 });
 export type ProposalPage = z.infer<typeof proposalPageSchema>;
 

@@ -1,10 +1,18 @@
-import type { Proposal, ProposalListQuery, ProposalPage, ProposalSummary } from '@finish-tally/core/schemas/proposal';
+import type {
+  Proposal,
+  ProposalGroup,
+  ProposalListQuery,
+  ProposalPage,
+  ProposalStatus,
+  ProposalSummary,
+} from '@finish-tally/core/schemas/proposal';
 import { omit } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { applySearch } from '../../database/applySearch';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
 import { getToday, type Actor } from '../auth/Actor';
+import { hasPayApplication } from '../signatures/contractRules';
 import { isExpired } from '../signatures/documentViews';
 import { getRelatedFields, isAwaitingSignature, type ProposalDocument } from '../signatures/signableDocuments';
 
@@ -19,11 +27,12 @@ const SUMMARY_SQL = `(
   where proposals.company_id = :companyId
 ) as summaries`;
 
-const GROUP_SQL = `case
-  when status in ('draft', 'accepted') then status
-  when status in ('sent', 'opened') then 'pending'
-  else 'closed'
-end`;
+const GROUP_STATUSES: Record<ProposalGroup, ProposalStatus[]> = {
+  draft: ['draft'],
+  pending: ['sent', 'opened'],
+  accepted: ['accepted'],
+  closed: ['declined', 'withdrawn', 'expired', 'superseded'],
+};
 
 export async function getProposalDocument(database: Knex, { companyId }: Actor, id: string): Promise<ProposalDocument> {
   const proposal = await database('proposals').where({ companyId, id }).first();
@@ -37,6 +46,7 @@ export async function getProposal(database: Knex, actor: Actor, id: string): Pro
   return {
     ...omit(proposal, ['kind', 'companyId', 'snapshot']),
     ...(await getRelatedFields(database, proposal)),
+    hasPayApplication: await hasPayApplication(database, proposal.projectId),
     status: snapshot && isAwaitingSignature(proposal) && isExpired(snapshot, actor.now) ? 'expired' : status,
   };
 }
@@ -49,11 +59,15 @@ function querySummaries(database: Knex, actor: Actor): Knex.QueryBuilder {
 export async function listProposals(database: Knex, actor: Actor, filter: ProposalListQuery): Promise<ProposalPage> {
   const query = querySummaries(database, actor);
   applySearch(query, "concat_ws(' ', '#' || number, project_name, client_name)", filter.search);
-  if (filter.group) query.whereRaw(`${GROUP_SQL} = ?`, [filter.group]);
+  if (filter.group) query.whereIn('status', GROUP_STATUSES[filter.group]);
   const page = await fetchPage<ProposalSummary>(query, filter, { table: 'summaries', sortKey: 'number' });
 
-  const groups = await querySummaries(database, actor)
-    .groupBy('group')
-    .select<ProposalPage['groups']>(database.raw(`${GROUP_SQL} as "group", count(*), sum(total_cents) as total_cents`));
-  return { ...page, groups };
+  const totals = await querySummaries(database, actor)
+    .count({ proposalCount: '*' })
+    .first<Pick<ProposalPage, 'proposalCount' | 'pendingTotalCents'>>(
+      database.raw('coalesce(sum(total_cents) filter (where status = any(?)), 0) as pending_total_cents', [
+        GROUP_STATUSES.pending,
+      ]),
+    );
+  return { ...page, ...totals };
 }

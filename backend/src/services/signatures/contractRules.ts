@@ -18,15 +18,17 @@ export async function getContractValueCents(
   return contractBaseCents + sumBy(changeOrders, ({ amountCents }) => amountCents);
 }
 
-async function findPayApplicationConflict(database: Knex, projectId: string): Promise<ConflictError | null> {
-  const payApplication = await database('payApplications').where({ projectId, status: 'issued' }).first('id');
-  if (!payApplication) return null;
-  return new ConflictError('contract_has_pay_application', `Project ${projectId} has an issued pay application`);
+export async function hasPayApplication(database: Knex, projectId: string): Promise<boolean> {
+  return (await database('payApplications').where({ projectId, status: 'issued' }).first('id')) !== undefined;
 }
 
 /** Returns the reason why `document` cannot alter its project's contract now, or null when it can. */
 export async function findContractConflict(database: Knex, document: SignableDocument): Promise<ConflictError | null> {
-  if (document.kind === 'proposal') return findPayApplicationConflict(database, document.projectId);
+  if (document.kind === 'proposal') {
+    const { projectId } = document;
+    if (!(await hasPayApplication(database, projectId))) return null;
+    return new ConflictError('contract_has_pay_application', `Project ${projectId} has an issued pay application`);
+  }
 
   const { amountCents } = document;
   const contractValueCents = await getContractValueCents(database, document);

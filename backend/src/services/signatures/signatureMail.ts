@@ -37,6 +37,7 @@ function buildRequestContent({ snapshot }: DocumentView, url: string): MessageCo
   const { kind, company, validUntil } = snapshot;
   return {
     subject: `${getDocumentTitle(snapshot)} from ${company.name}`,
+    heading: getDocumentTitle(snapshot),
     paragraphs: compact([
       `${company.name} sent you a ${KIND_TEXTS[kind].noun}. You can read and sign it online, with no account.`,
       validUntil && `It is valid through ${formatDate(validUntil, 'en', 'document')}.`,
@@ -52,6 +53,7 @@ async function buildCopyContent(dependencies: Dependencies, view: DocumentView, 
   const adjective = view.document.signedAt ? 'signed' : 'approved';
   return {
     subject: `Your ${adjective} ${KIND_TEXTS[kind].noun} #${number} from ${company.name}`,
+    heading: `${getDocumentTitle(view.snapshot)} is ${adjective}`,
     paragraphs: compact([describeApproval(view), 'Your copy is attached. Keep it for your records.']),
     action: { label: 'View online', url },
     attachments: [{ filename: toSafeFileName(fileName), content, contentType: 'application/pdf' }],
@@ -65,13 +67,10 @@ export async function buildSignatureMail(
 ): Promise<MailMessage> {
   const { database, settings, getNow } = dependencies;
   const view = await getClientView(database, await getDocument(database, { companyId, id: documentId }), getNow());
-  const { kind, project, totalCents } = view.snapshot;
+  const { project, totalCents } = view.snapshot;
   const url = `${settings.publicUrl}/p/${view.document.publicToken}`;
   const content =
     taskName === 'sendSignedCopy' ? await buildCopyContent(dependencies, view, url) : buildRequestContent(view, url);
-  const figure = { label: KIND_TEXTS[kind].totalLabel, value: formatMoney(totalCents) };
-  return renderMail(
-    { ...content, to: recipient, language: 'en', heading: project.name, figure },
-    await getMailBrand(dependencies, companyId),
-  );
+  const figure = { label: project.name, value: formatMoney(totalCents) };
+  return renderMail({ ...content, to: recipient, language: 'en', figure }, await getMailBrand(dependencies, companyId));
 }

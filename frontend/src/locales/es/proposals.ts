@@ -47,7 +47,7 @@ export const proposals: typeof english = {
     email: 'Correo',
     emailTitle: 'Enviar el enlace por correo',
     emailCopy: 'Enviar copia',
-    signInPerson: 'En persona',
+    signInPerson: 'Firmar en persona',
     qrTitle: '¿El cliente está contigo?',
     qrMessage: 'Puede escanear esto con la cámara de su teléfono y firmar al momento.',
     qrLabel: 'Código QR del enlace para firmar',

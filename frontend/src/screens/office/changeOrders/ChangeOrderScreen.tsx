@@ -3,7 +3,7 @@ import { changeOrderSchema, type ChangeOrder } from '@finish-tally/core/schemas/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/basics/AppText';
-import type { Command } from '../../../components/basics/Button';
+import { Button } from '../../../components/basics/Button';
 import { Card } from '../../../components/layouts/Card';
 import { Section } from '../../../components/layouts/Section';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
@@ -34,21 +34,23 @@ function ChangeOrderDetail({ changeOrder, query }: ChangeOrderDetailProps): Reac
     },
     successMessage: t('changeOrders.wasApproved'),
   });
-  const approveButton: Command = {
-    label: t('changeOrders.approve'),
-    icon: 'check-decagram-outline',
-    disabled: isReadOnly,
-    isLoading: approval.isPending,
-    onPress: approval.run,
-  };
 
   return (
     <DocumentScreen
       document={{ ...changeOrder, kind: 'changeOrder', path, totalCents: amountCents }}
       query={query}
       onEdit={() => navigation.navigate('EditChangeOrder', { changeOrderId: id })}
-      extraButtons={locked ? [] : [approveButton]}
     >
+      {!locked && (
+        <Button
+          variant="outlined"
+          label={t('changeOrders.approve')}
+          icon="check-decagram-outline"
+          disabled={isReadOnly}
+          isLoading={approval.isPending}
+          onPress={approval.run}
+        />
+      )}
       <Section title={t('changeOrders.description')}>
         <Card>
           <AppText>{description}</AppText>

@@ -74,7 +74,7 @@ function NewProposalForm({ defaultValues }: { defaultValues: ProposalFields }): 
     <FormScreen
       title={t('proposals.new')}
       form={form}
-      summary={<ProposalTotal control={form.control} />}
+      summary={<ProposalTotal form={form} />}
       submitLabel={t('signing.saveDraft')}
       onSubmit={({ projectId, ...input }) =>
         api.post(`/projects/${projectId}/proposals`, proposalSchema, { ...input, id })
@@ -105,7 +105,7 @@ function EditProposalForm({ proposal }: { proposal: Proposal }): ReactElement {
     <FormScreen
       title={t('proposals.edit')}
       form={form}
-      summary={<ProposalTotal control={form.control} />}
+      summary={<ProposalTotal form={form} />}
       successMessage={t('common.saved')}
       onSubmit={(patch) => api.patch(`/proposals/${proposal.id}`, proposalSchema, patch)}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Command } from '../../../components/basics/Button';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
+import { Notice } from '../../../components/states/Notice';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
 import { ContractNotice } from './ContractNotice';
@@ -25,13 +26,18 @@ export function ProposalScreen(): ReactElement {
     disabled: isReadOnly,
     onPress: () => navigation.navigate('NewProposal', { sourceId: proposalId }),
   };
+  const notice = proposal.hasPayApplication ? (
+    <Notice tone="warning" message={t('errors.contract_has_pay_application')} />
+  ) : (
+    <ContractNotice projectId={proposal.projectId} proposalId={proposalId} />
+  );
   return (
     <DocumentScreen
       document={{ ...proposal, kind: 'proposal', path: `/proposals/${proposalId}` }}
       query={query}
       onEdit={() => navigation.navigate('EditProposal', { proposalId })}
       extraMenuItems={[duplicateItem]}
-      notice={!isLocked(proposal) && <ContractNotice projectId={proposal.projectId} proposalId={proposalId} />}
+      notice={!isLocked(proposal) && notice}
     >
       <ProposalContent proposal={proposal} />
     </DocumentScreen>

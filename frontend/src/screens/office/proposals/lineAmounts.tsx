@@ -1,8 +1,8 @@
 import { formatMoney } from '@finish-tally/core/formatting';
 import { calculateProposalTotalCents } from '@finish-tally/core/proposalTotals';
 import type { ProposalFields, ProposalLine } from '@finish-tally/core/schemas/proposal';
-import type { ReactElement } from 'react';
-import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useFormState, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/basics/AppText';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
@@ -21,13 +21,20 @@ export function LineAmount({ control, index }: { control: ProposalControl; index
   return <AppText variant="strong">{formatTotal(lines.slice(index, index + 1))}</AppText>;
 }
 
-export function ProposalTotal({ control }: { control: ProposalControl }): ReactElement {
+export function ProposalTotal({ form }: { form: UseFormReturn<ProposalFields, unknown> }): ReactElement {
   const { t } = useTranslation();
-  const lines = useWatch({ control, name: 'lines' });
-  const { errors } = useFormState({ control });
+  const { control, trigger } = form;
+  const totalText = formatTotal(useWatch({ control, name: 'lines' }));
+  const { errors, isSubmitted } = useFormState({ control });
+
+  // react-hook-form revalidates only the edited field, and the rules for the total belong to the whole array.
+  useEffect(() => {
+    if (isSubmitted) void trigger('lines');
+  }, [totalText, isSubmitted, trigger]);
+
   return (
     <FieldFrame errorMessage={errors.lines?.message ?? errors.lines?.root?.message}>
-      <DetailRow isTotal label={t('common.total')} value={formatTotal(lines)} />
+      <DetailRow isTotal label={t('common.total')} value={totalText} />
     </FieldFrame>
   );
 }

@@ -33,12 +33,15 @@ interface DocumentScreenProps extends DocumentButtonsProps {
 
 /** The detail screen of a proposal or a change order. */
 export function DocumentScreen(props: DocumentScreenProps): ReactElement {
-  const { document, query, onEdit, extraButtons, extraMenuItems = [], notice, children } = props;
+  const { document, query, onEdit, extraMenuItems = [], notice, children } = props;
   const { kind, number, status, projectId, projectName, clientName, publicToken } = document;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const shareCommand = useShareCommand(document);
   const menuItems = useDocumentMenu(document);
+
+  const hasFailedMail = document.mailDeliveries.some((delivery) => delivery.status === 'failed');
+  const mailList = <MailDeliveryList deliveries={document.mailDeliveries} />;
 
   const hero = (
     <Row wrap gap={4}>
@@ -63,15 +66,16 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
         {() => (
           <ResponsiveColumns>
             <Column>
+              {hasFailedMail && mailList}
               <StatusNotice status={status} declineMessage={document.declineMessage} />
               {publicToken !== null && isAwaitingSignature(document) && <SignInPersonCard publicToken={publicToken} />}
               {notice}
-              <DocumentButtons document={document} onEdit={onEdit} extraButtons={extraButtons} />
+              <DocumentButtons document={document} onEdit={onEdit} />
               {children}
             </Column>
             <Column>
               <ActivityList document={document} />
-              <MailDeliveryList deliveries={document.mailDeliveries} />
+              {!hasFailedMail && mailList}
               <RowCard>
                 <ListRow
                   leading={<IconTile icon="format-paint" />}

@@ -1,0 +1,152 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, launchAs, pressControl } from '../support/createTestPhone';
+import { forkTestServer } from '../support/forkTestServer';
+import {
+  createApprovedChangeOrder,
+  createChangeOrder,
+  createContractor,
+  createProposal,
+  createSentProposal,
+  signDocument,
+} from '../support/proposalFixtures';
+
+const server = forkTestServer();
+const LINES = [
+  { description: 'Walls', quantity: 2400, unitPriceCents: 275 },
+  { description: 'Ceilings', quantity: 1100, unitPriceCents: 200 },
+  { description: 'Doors', quantity: 12, unitPriceCents: 10_000 },
+];
+let company, owner;
+beforeEach(async () => {
+  company = await createContractor(server);
+  ({ owner } = company);
+});
+
+async function createOption(fieldLabel, name) {
+  await pressControl(fieldLabel);
+  await fillField('Search, or type a new name', name);
+  await pressControl(/Add “/);
+  await screen.findByLabelText(`${fieldLabel}: ${name}`);
+}
+
+describe('the proposal editor', () => {
+  it('saves a draft for a client and a project that are named in it', async () => {
+    await launchAs(owner, '/proposals/new');
+    await createOption('Client', 'R. Castillo');
+    await createOption('Project', 'Birch Ave. trim');
+    await fillField('Description', 'Crown molding');
+    await fillField('Quantity', '2.5');
+    await fillField('Unit price', '$1,250');
+
+    await pressControl('Save and review');
+
+    await screen.findByText('Proposal #1');
+    expect((await owner.get('/proposals')).items).toMatchObject([
+      { clientName: 'R. Castillo', projectName: 'Birch Ave. trim', totalCents: 312_500 },
+    ]);
+  });
+
+  it('reorders and removes lines', async () => {
+    const { id } = await createProposal(company, { lines: LINES });
+    await launchAs(owner, `/proposals/${id}/edit`);
+
+    await pressControl('Move line 3 up');
+    await pressControl('Remove line 1');
+    await pressControl('Remove');
+    await pressControl('Save');
+
+    await waitFor(async () => expect((await owner.get(`/proposals/${id}`)).lines).toEqual([LINES[2], LINES[1]]));
+  });
+
+  it('explains a negative total until it is corrected', async () => {
+    await launchAs(owner, `/proposals/${(await createProposal(company)).id}/edit`);
+    await fillField('Unit price', '-75');
+    await pressControl('Save');
+    await screen.findByText(/The total can’t be negative/);
+
+    await fillField('Unit price', '75');
+
+    await waitFor(() => expect(screen.queryByText(/The total can’t be negative/)).not.toBeOnTheScreen());
+  });
+
+  it('saves a duplicate under the next number', async () => {
+    await launchAs(owner, `/proposals/new?sourceId=${(await createSentProposal(company, { lines: LINES })).id}`);
+
+    await pressControl('Save and review');
+
+    expect(await screen.findByText('Proposal #2')).toBeOnTheScreen();
+    expect(screen.getByText('2,400 × $2.75')).toBeOnTheScreen();
+  });
+});
+
+describe('a proposal', () => {
+  it('is sent through the share sheet, and then shows its QR code', async () => {
+    const { id } = await createProposal(company);
+    const phone = await launchAs(owner, `/proposals/${id}`);
+
+    await pressControl('Send to client');
+
+    expect(await screen.findByLabelText('QR code of the link to sign')).toBeOnTheScreen();
+    const { publicToken } = await owner.get(`/proposals/${id}`);
+    expect(phone.state.sharedLinks).toMatchObject([{ url: `${server.url}/p/${publicToken}` }]);
+  });
+
+  it('is emailed to its client, and shows the delivery', async () => {
+    await launchAs(owner, `/proposals/${(await createProposal(company)).id}`);
+
+    await pressControl('Email');
+    await pressControl('Send email');
+
+    expect(await screen.findByText(/^Emailed/)).toBeOnTheScreen();
+    expect(screen.getByText(company.client.email)).toBeOnTheScreen();
+  });
+
+  it('notifies the phone of its opening and then of its signature', async () => {
+    const proposal = await createSentProposal(company);
+    const phone = await launchAs(owner, `/proposals/${proposal.id}`);
+
+    await signDocument(server, proposal);
+
+    await screen.findByText('Signed by Jordan Harper');
+    await waitFor(() =>
+      expect(phone.state.shownNotifications).toMatchObject([
+        { title: 'Harper family opened proposal #1' },
+        { title: 'Jordan Harper signed proposal #1' },
+      ]),
+    );
+  });
+
+  it('offers a change order instead on a project that has a contract', async () => {
+    await launchAs(owner, `/proposals/${(await createProposal(company)).id}`);
+
+    await pressControl('Make a change order instead');
+
+    expect(await screen.findByLabelText('Contract after: $18,400.00')).toBeOnTheScreen();
+  });
+});
+
+describe('a change order', () => {
+  it('lowers the contract once a credit is marked approved', async () => {
+    await launchAs(owner, `/change-orders/new?projectId=${company.project.id}`);
+    await fillField('What changes', 'Leave out the closets');
+    await fillField('Amount', '(300)');
+    await pressControl('Save and review');
+
+    await pressControl('Mark approved');
+    await screen.findByText('Has your client agreed?');
+    await pressControl('Mark approved');
+
+    await screen.findByText('Marked approved by Maria Santos');
+    expect((await owner.get(`/projects/${company.project.id}`)).contractValueCents).toBe(970_000);
+  });
+
+  it('cannot be edited once approved', async () => {
+    await createChangeOrder(company);
+    const { id } = await createApprovedChangeOrder(company);
+
+    await launchAs(owner, `/change-orders/${id}`);
+
+    expect(await screen.findByLabelText('Contract after: $11,500.00')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
+  });
+});
