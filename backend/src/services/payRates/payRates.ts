@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { getLocalDate, type LocalDate } from '@finish-tally/core/calendar';
+import { findEffectiveRate } from '@finish-tally/core/pricing/workSegments';
 import type { PayRate, PayRateHistory, PayRateInput, PayRatePatch } from '@finish-tally/core/schemas/payRate';
 import type { Knex } from 'knex';
 import { toSinglePage } from '../../database/fetchPage';
@@ -18,13 +20,31 @@ export async function listPayRates(database: Knex, actor: Actor, userId: string)
     .select(...PAY_RATE_COLUMNS);
 }
 
-export async function getPayRateHistory(database: Knex, actor: Actor, userId: string): Promise<PayRateHistory> {
-  const rates = await listPayRates(database, actor, userId);
-  const firstUnpricedCost = await database('laborCosts')
-    .where({ companyId: actor.companyId, userId, costCents: null })
+async function findFirstUnpricedDate(
+  database: Knex,
+  actor: Actor,
+  userId: string,
+  rates: PayRate[],
+): Promise<LocalDate | null> {
+  const { companyId, company } = actor;
+  const unpricedCost = await database('laborCosts')
+    .where({ companyId, userId, costCents: null })
     .orderBy('date')
     .first('date');
-  return { ...toSinglePage(rates), firstUnpricedDate: firstUnpricedCost?.date ?? null };
+  if (unpricedCost) return unpricedCost.date;
+
+  // An open entry has no stored cost.
+  const openEntry = await database('timeEntries')
+    .where({ companyId, userId, clockOut: null, deletedAt: null })
+    .first('clockIn');
+  if (!openEntry) return null;
+  const date = getLocalDate(openEntry.clockIn, company.timeZone);
+  return findEffectiveRate(rates, date) ? null : date;
+}
+
+export async function getPayRateHistory(database: Knex, actor: Actor, userId: string): Promise<PayRateHistory> {
+  const rates = await listPayRates(database, actor, userId);
+  return { ...toSinglePage(rates), firstUnpricedDate: await findFirstUnpricedDate(database, actor, userId, rates) };
 }
 
 export async function getPayRate(database: Knex, { companyId }: Actor, id: string): Promise<PayRate> {
