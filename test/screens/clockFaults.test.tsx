@@ -162,7 +162,7 @@ describe('an offline clock-in', () => {
 
   it("survives caches that exceed Android's 2 MB read limit", async () => {
     const { storedValues } = phone.state;
-    const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+    const consoleSpies = ['warn', 'error'].map((method) => jest.spyOn(console, method).mockImplementation());
     app.stop();
     for (const cacheName of ['queries', 'clock']) storedValues.set(`${cacheName}:${luis.id}`, 'x'.repeat(5000 * 600));
     phone.services.storage.getItem = async (key) => {
@@ -174,7 +174,7 @@ describe('an offline clock-in', () => {
     await phone.setOnline(true);
 
     await expectSyncedEntries([OPEN_SHIFT]);
-    warnSpy.mockRestore();
+    consoleSpies.forEach((spy) => spy.mockRestore());
   });
 });
 

@@ -68,6 +68,17 @@ describe('adding hours', () => {
     await expectServerEntries([{ clockIn: '2027-01-07T02:00:00.000Z', clockOut: '2027-01-07T10:00:00.000Z' }]);
   });
 
+  it('clears the error of the end time when the start is corrected', async () => {
+    await openEntryForm();
+    await fillShiftForm('2027-01-06', '19:00', '15:00');
+    await pressControl('Save');
+    await screen.findByText('The end time has to be after the start time.');
+
+    await fillField('Start', '07:00');
+
+    await waitFor(() => expect(screen.queryAllByRole('alert')).toHaveLength(0));
+  });
+
   it('names the shift that the hours overlap', async () => {
     await addEntry(company, '2027-01-06 08:00', '12:00');
     await openEntryForm();

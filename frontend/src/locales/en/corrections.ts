@@ -43,8 +43,6 @@ export const corrections = {
     },
     filters: {
       pending: 'Waiting',
-      approved: 'Approved',
-      declined: 'Declined',
       all: 'All',
     },
     emptyTitle: 'No time fixes yet',

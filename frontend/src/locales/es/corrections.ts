@@ -45,8 +45,6 @@ export const corrections: typeof english = {
     },
     filters: {
       pending: 'Pendientes',
-      approved: 'Aprobadas',
-      declined: 'Rechazadas',
       all: 'Todas',
     },
     emptyTitle: 'Todavía no hay correcciones',

@@ -20,6 +20,7 @@ import { StaleDataNotice } from '../../components/states/StaleDataNotice';
 import { useSession } from '../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { CORRECTION_STATUS_ICONS, CorrectionStatusPill } from './CorrectionStatusPill';
 import { DecisionButtons } from './DecisionButtons';
 import { ShiftComparison } from './ShiftComparison';
@@ -72,25 +73,28 @@ export function CorrectionRequestScreen(): ReactElement {
   const { t } = useTranslation();
   const { isOffice, company } = useSession();
   const navigation = useAppNavigation();
+  const isDesktop = useIsDesktop();
   const query = useCorrectionRequest(useRouteParams<'CorrectionRequest'>().correctionRequestId);
   const request = query.data;
   if (!request) return <LoadingScreen title={t('timeFixes.title')} query={query} />;
 
   const { id, userId, timeEntryId } = request;
   const isPending = request.status === 'pending';
+  const decisionButtons = isOffice && isPending && <DecisionButtons correctionRequestId={id} />;
   const date = getLocalDate(request.clockIn, company.timeZone);
   return (
     <Screen
       title={t('timeFixes.title')}
       isNarrow
       hero={<RequestHero request={request} />}
-      footer={isOffice && isPending && <DecisionButtons correctionRequestId={id} />}
+      footer={!isDesktop && decisionButtons}
     >
       <ScrollContent>
         <StaleDataNotice query={query} />
         {request.isFromOverlap && isPending && <Notice tone="warning" message={t('timeFixes.fromOverlap')} />}
         <RequestMessages request={request} />
         <ShiftComparison request={request} />
+        {isDesktop && decisionButtons}
         <Row wrap gap={0} justify="center">
           {timeEntryId !== null && (
             <Button

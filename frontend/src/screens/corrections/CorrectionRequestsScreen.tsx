@@ -18,7 +18,7 @@ import { useShiftText } from '../../hooks/useShiftText';
 import { CorrectionStatusPill } from './CorrectionStatusPill';
 import { useRequestCorrectionCommand } from './useRequestCorrectionCommand';
 
-const STATUS_FILTERS = ['pending', 'approved', 'declined', 'all'] as const;
+const STATUS_FILTERS = ['pending', 'all'] as const;
 type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 function formatRequestDuration({ clockIn, clockOut }: CorrectionRequest): string {
@@ -82,7 +82,7 @@ export function CorrectionRequestsScreen(): ReactElement {
         renderItem={(request, onPress) => <CorrectionRequestRow request={request} onPress={onPress} />}
         columns={useCorrectionColumns()}
         onPressItem={({ id }) => navigation.navigate('CorrectionRequest', { correctionRequestId: id })}
-        isFiltered={filter === 'approved' || filter === 'declined'}
+
         emptyState={{
           icon: 'clock-check-outline',
           title: t(filter === 'pending' ? 'timeFixes.nonePendingTitle' : 'timeFixes.emptyTitle'),

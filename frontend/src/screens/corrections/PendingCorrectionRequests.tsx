@@ -5,14 +5,14 @@ import { IconTile } from '../../components/basics/IconTile';
 import { RowCard } from '../../components/layouts/Card';
 import { ListRow } from '../../components/lists/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useShiftText } from '../../hooks/useShiftText';
+import { useFormat } from '../../hooks/useFormat';
 import { CORRECTION_STATUS_ICONS } from './CorrectionStatusPill';
 
 /** Requested hours are not in the totals until the office approves them, so they are listed apart. */
 export function PendingCorrectionRequests({ requests }: { requests: CorrectionRequest[] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const getShiftText = useShiftText();
+  const format = useFormat();
   if (requests.length === 0) return null;
   return (
     <RowCard>
@@ -21,7 +21,7 @@ export function PendingCorrectionRequests({ requests }: { requests: CorrectionRe
           key={request.id}
           leading={<IconTile {...CORRECTION_STATUS_ICONS.pending} />}
           title={t(request.isFromOverlap ? 'timeFixes.pendingOverlap' : 'timeFixes.pendingRequest')}
-          subtitle={`${request.projectName}\n${getShiftText(request)}`}
+          subtitle={`${request.projectName} · ${format.instantDate(request.clockIn)}\n${format.shiftTimes(request)}`}
           onPress={() => navigation.navigate('CorrectionRequest', { correctionRequestId: request.id })}
         />
       ))}

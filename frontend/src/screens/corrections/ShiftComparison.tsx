@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/layouts/Card';
 import { Section } from '../../components/layouts/Section';
 import { ListRow } from '../../components/lists/ListRow';
-import { useShiftText } from '../../hooks/useShiftText';
+import { useFormat } from '../../hooks/useFormat';
 
 interface SnapshotCardProps {
   title: string;
@@ -17,14 +17,14 @@ interface SnapshotCardProps {
 
 function SnapshotCard({ title, snapshot, isHighlighted }: SnapshotCardProps): ReactElement {
   const { t } = useTranslation();
-  const getShiftText = useShiftText();
+  const format = useFormat();
   return (
     <Section title={title}>
       <RowCard isHighlighted={isHighlighted}>
         {snapshot ? (
           <ListRow
             title={snapshot.projectName}
-            subtitle={getShiftText(snapshot)}
+            subtitle={`${format.instantDate(snapshot.clockIn)}\n${format.shiftTimes(snapshot)}`}
             value={snapshot.clockOut ? formatDuration(getShiftDurationMs(snapshot.clockIn, snapshot.clockOut)) : '—'}
           />
         ) : (

@@ -1,7 +1,8 @@
 import type { ClockEntry } from '@finish-tally/core/schemas/timeEntry';
 import { toLocalShiftTimes, type ShiftTimes } from '@finish-tally/core/shiftTimes';
 import { compact, uniqBy } from 'es-toolkit/array';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../contexts/SessionContext';
 import { useProjectOptions, type Option } from '../../../hooks/useOptions';
@@ -47,6 +48,12 @@ export function ShiftFormScreen<Result>(props: ShiftFormScreenProps<Result>): Re
   const times = shift ? toLocalShiftTimes(shift, timeZone) : { date, startTime: '', endTime: null, endsNextDay: false };
   const form = useEditForm(createShiftFormSchema(timeZone, canStayOpen, shift), { userId, projectId, note, ...times });
   const { control } = form;
+
+  // react-hook-form revalidates only the field that changed, and the error of endTime depends on these too.
+  const [startTime, endsNextDay] = useWatch({ control, name: ['startTime', 'endsNextDay'] });
+  useEffect(() => {
+    if (form.getFieldState('endTime').invalid) void form.trigger('endTime');
+  }, [form, startTime, endsNextDay]);
 
   // A worker's options omit closed projects, and the shift can be on one.
   const shiftProject = shift && { value: shift.projectId, label: shift.projectName };

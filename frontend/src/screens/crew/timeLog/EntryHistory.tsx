@@ -34,27 +34,31 @@ function ChangeRow({
   const getShiftText = useShiftText();
 
   /** The parts of `snapshot` that differ from `other`. */
-  function describeDifference(snapshot: TimeEntrySnapshot, other: TimeEntrySnapshot | null): string {
-    const hasOtherTimes = snapshot.clockIn !== other?.clockIn || snapshot.clockOut !== other.clockOut;
+  function describeDifference(snapshot: TimeEntrySnapshot, other: TimeEntrySnapshot): string {
+    const hasOtherTimes = snapshot.clockIn !== other.clockIn || snapshot.clockOut !== other.clockOut;
     return compact([
-      snapshot.projectName !== other?.projectName && snapshot.projectName,
+      snapshot.projectName !== other.projectName && snapshot.projectName,
       hasOtherTimes && getShiftText(snapshot),
-      snapshot.note !== (other?.note ?? null) && (snapshot.note ?? t('timeEntry.noNote')),
+      snapshot.note !== other.note && (snapshot.note ?? t('timeEntry.noNote')),
     ]).join(' · ');
   }
 
-  const beforeText = before && describeDifference(before, after);
-  const afterText = after && describeDifference(after, before);
-  const lines = [
-    format.dateTime(changedAt),
-    beforeText && t('timeEntry.before', { text: beforeText }),
-    afterText && t('timeEntry.after', { text: afterText }),
-  ];
+  function listDetails(): string[] {
+    if (action === 'edited' && before && after) {
+      return [
+        t('timeEntry.before', { text: describeDifference(before, after) }),
+        t('timeEntry.after', { text: describeDifference(after, before) }),
+      ];
+    }
+    const snapshot = after ?? before;
+    return snapshot ? [snapshot.projectName, getShiftText(snapshot)] : [];
+  }
+
   return (
     <ListRow
       leading={<IconTile {...ACTION_ICONS[action]} />}
       title={t(`timeEntry.changes.${action}`, { name: changedByName })}
-      subtitle={compact(lines).join('\n')}
+      subtitle={[format.dateTime(changedAt), ...listDetails()].join('\n')}
     />
   );
 }

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/basics/AppText';
 import { Avatar } from '../../../components/basics/Avatar';
-import type { Command } from '../../../components/basics/Button';
 import { Row } from '../../../components/layouts/Stack';
 import { ChoiceChips } from '../../../components/lists/ChoiceChips';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -41,12 +40,7 @@ function useCrewColumns(getRateText: (user: User) => string | undefined): TableC
   ];
 }
 
-interface CrewListProps {
-  query: QueryState<Page<User>>;
-  inviteCommand: Command;
-}
-
-export function CrewList({ query, inviteCommand }: CrewListProps): ReactElement {
+export function CrewList({ query }: { query: QueryState<Page<User>> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [group, setGroup] = useState<CrewGroup>('workers');
@@ -70,7 +64,8 @@ export function CrewList({ query, inviteCommand }: CrewListProps): ReactElement 
     );
   }
 
-  const groupOptions = CREW_GROUPS.map((value) => ({
+  const hasDeactivatedGroup = group === 'deactivated' || users?.some(({ active }) => !active);
+  const groupOptions = CREW_GROUPS.filter((value) => value !== 'deactivated' || hasDeactivatedGroup).map((value) => ({
     value,
     label: `${t(`crew.groups.${value}`)} ${users ? filterCrewGroup(users, value).length : ''}`,
   }));
@@ -81,7 +76,6 @@ export function CrewList({ query, inviteCommand }: CrewListProps): ReactElement 
           icon: 'account-group-outline',
           title: t('crew.emptyTitle'),
           message: t('crew.emptyMessage'),
-          action: inviteCommand,
         };
   return (
     <ResponsiveList

@@ -33,7 +33,6 @@ export function CrewScreen(): ReactElement {
   const inviteCommand: Command = {
     label: t('crew.invite'),
     icon: 'account-plus-outline',
-    disabled: useSession().isReadOnly,
     onPress: () => navigation.navigate('InviteUser'),
   };
   return (
@@ -42,7 +41,7 @@ export function CrewScreen(): ReactElement {
       hero={query.data && <WorkerCount users={query.data.items} />}
       action={inviteCommand}
     >
-      <CrewList query={query} inviteCommand={inviteCommand} />
+      <CrewList query={query} />
     </Screen>
   );
 }

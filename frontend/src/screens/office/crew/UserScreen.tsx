@@ -6,8 +6,10 @@ import { Avatar } from '../../../components/basics/Avatar';
 import { Figure } from '../../../components/basics/Figure';
 import { IconTile } from '../../../components/basics/IconTile';
 import { RowCard } from '../../../components/layouts/Card';
+import { ResponsiveColumns } from '../../../components/layouts/ResponsiveColumns';
 import { Screen } from '../../../components/layouts/Screen';
 import { ScrollContent } from '../../../components/layouts/ScrollContent';
+import { Column } from '../../../components/layouts/Stack';
 import { ListRow } from '../../../components/lists/ListRow';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { Notice } from '../../../components/states/Notice';
@@ -67,14 +69,20 @@ export function UserScreen(): ReactElement {
     />
   );
   return (
-    <Screen title={user.name} isNarrow hero={hero}>
+    <Screen title={user.name} hero={hero}>
       <ScrollContent>
         <StaleDataNotice query={query} />
         {!user.active && <Notice tone="warning" icon="account-off-outline" message={t('crew.deactivatedNotice')} />}
-        <InviteCard user={user} />
-        <UserCard user={user} />
-        <PayRateList userId={userId} />
-        {role !== 'owner' && userId !== session.user.id && <ActivationButton user={user} />}
+        <ResponsiveColumns>
+          <Column>
+            <InviteCard user={user} />
+            <UserCard user={user} />
+          </Column>
+          <Column>
+            <PayRateList userId={userId} />
+            {role !== 'owner' && userId !== session.user.id && <ActivationButton user={user} />}
+          </Column>
+        </ResponsiveColumns>
       </ScrollContent>
     </Screen>
   );
