@@ -1,5 +1,6 @@
 import type { Dependencies } from '@finish-tally/backend/dependencies';
 import { seedBilling } from './seedBilling';
+import { normalizeNotifications } from './normalizeNotifications';
 import type { SeedContext } from './SeedContext';
 import { seedPayroll } from './seedPayroll';
 import { seedPeople } from './seedPeople';
@@ -25,6 +26,7 @@ export function seedCompany(
     await seedProposals(context);
     await seedBilling(context);
     await seedPayroll(context);
+    await normalizeNotifications(context);
     return { actors, projectIds };
   });
 }

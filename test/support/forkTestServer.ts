@@ -23,6 +23,7 @@ export function forkTestServer() {
   });
   beforeEach(() => server.setNow(DEFAULT_NOW));
   afterAll(async () => {
+    if (!child.connected) return;
     child.disconnect();
     await once(child, 'exit');
   });
