@@ -65,6 +65,8 @@ describe('time and materials', () => {
   it('checks nothing on a project with a contract', async () => {
     await launchEditor(await createWork({ contractBaseCents: 1_000_000 }));
 
+    await pressControl('Time & materials', 'radio');
+
     expect(await screen.findAllByRole('checkbox', { checked: false })).toHaveLength(2);
   });
 });

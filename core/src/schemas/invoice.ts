@@ -23,6 +23,18 @@ const invoicePaymentSchema = z.object({
 });
 export type InvoicePayment = z.infer<typeof invoicePaymentSchema>;
 
+/** A time entry or a receipt, as it is now. */
+const billedItemSchema = z.object({
+  id: z.string(),
+  isReceipt: z.boolean(),
+  /** The worker or the vendor. */
+  name: z.string().nullable(),
+  date: z.string(),
+  isChanged: z.boolean(),
+  isDeleted: z.boolean(),
+});
+export type BilledItem = z.infer<typeof billedItemSchema>;
+
 export const invoiceSummarySchema = z.object({
   id: z.string(),
   projectId: z.string(),
@@ -64,7 +76,7 @@ export const invoiceSchema = invoiceSummarySchema.extend({
   sentAt: z.string().nullable(),
   clientEmail: z.string().nullable(),
   payApplicationId: z.string().nullable(),
-  billedItems: z.array(z.object({ id: z.string(), isReceipt: z.boolean(), isChanged: z.boolean() })),
+  billedItems: z.array(billedItemSchema),
   payments: z.array(invoicePaymentSchema),
   mailDeliveries: z.array(mailDeliverySchema),
 });

@@ -166,7 +166,10 @@ describe('a change to a billed item', () => {
     const { id } = await billWork();
     await company.owner.delete(`/time-entries/${entry.id}`);
 
-    expect(await company.owner.get(`/invoices/${id}`)).toMatchObject({ needsReview: true });
+    expect(await company.owner.get(`/invoices/${id}`)).toMatchObject({
+      needsReview: true,
+      billedItems: [{ name: 'Luis Ortega', date: '2027-01-04', isDeleted: true }],
+    });
   });
 
   it('does not include a late location or note', async () => {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Invoice } from '@finish-tally/core/schemas/invoice';
 import type { InvoiceInput } from '@finish-tally/core/schemas/invoiceInput';
-import type { BillableItems } from '@finish-tally/core/schemas/projectBilling';
 import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
 import type { InvoiceRow } from '../../models/invoice';
@@ -9,6 +8,7 @@ import type { ProjectRow } from '../../models/project';
 import type { Actor } from '../auth/Actor';
 import { lockCompany } from '../companies/companies';
 import { lockProject } from '../projects/projectRows';
+import { replaceBilledItems } from './billedItems';
 import { getInvoice } from './invoiceQueries';
 import { allocateInvoiceNumber, getDefaultTerms, lockInvoice, mergeTerms } from './invoiceRows';
 import { priceInvoice } from './priceInvoice';
@@ -16,20 +16,6 @@ import { assertNoApplications, assertRetainageCovered, calculateProjectBilling }
 
 function assertDraft({ id, status }: InvoiceRow): void {
   if (status !== 'draft') throw new ConflictError('invoice_locked', `Invoice ${id} is ${status} and immutable`);
-}
-
-async function replaceBilledItems(
-  trx: Knex.Transaction,
-  companyId: string,
-  invoiceId: string,
-  items?: BillableItems,
-): Promise<void> {
-  await trx('billedItems').where({ invoiceId }).delete();
-  if (!items) return;
-  await trx.batchInsert('billedItems', [
-    ...items.entries.map(({ id }) => ({ companyId, invoiceId, timeEntryId: id })),
-    ...items.receipts.map(({ id }) => ({ companyId, invoiceId, receiptId: id })),
-  ]);
 }
 
 export async function createInvoice(

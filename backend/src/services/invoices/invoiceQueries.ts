@@ -11,6 +11,7 @@ import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
 import { getToday, type Actor } from '../auth/Actor';
 import { listMailDeliveries } from '../mail/mailDeliveries';
+import { listBilledItems } from './billedItems';
 
 const OUTSTANDING_CONDITION = "invoices.status = 'sent' and balance_cents > 0";
 /** Binds today's date. */
@@ -29,7 +30,7 @@ function queryInvoices(database: Knex, companyId: string): Knex.QueryBuilder {
     );
 }
 
-export async function getInvoice(database: Knex, { companyId }: Actor, id: string): Promise<Invoice> {
+export async function getInvoice(database: Knex, { companyId, company }: Actor, id: string): Promise<Invoice> {
   const invoice = await queryInvoices(database, companyId)
     .leftJoin('payApplications', 'payApplications.invoiceId', 'invoices.id')
     .where('invoices.id', id)
@@ -38,12 +39,7 @@ export async function getInvoice(database: Knex, { companyId }: Actor, id: strin
 
   return invoiceSchema.parse({
     ...invoice,
-    billedItems: await database('billedItems')
-      .where({ invoiceId: id })
-      .select(
-        'isChanged',
-        database.raw('coalesce(time_entry_id, receipt_id) as id, receipt_id is not null as is_receipt'),
-      ),
+    billedItems: await listBilledItems(database, id, company.timeZone),
     payments: await database('invoicePayments').where({ invoiceId: id }).orderBy(['date', 'createdAt']),
     mailDeliveries: await listMailDeliveries(database, companyId, id),
   });

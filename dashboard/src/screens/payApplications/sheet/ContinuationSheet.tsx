@@ -11,12 +11,28 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { formatPercentage, SHEET_COLUMNS, type SheetField } from './sheetColumns';
 
+const CHARACTER_WIDTH = 7.8;
+const MIN_AMOUNT_WIDTH = 96;
+/** The description, the percentage and the gaps. */
+const MIN_WIDTH_WITHOUT_AMOUNTS = 276;
+/** Equals an input's padding and border, so that text and typed figures line up. */
+const CELL_PADDING = 9;
+
 /** Formats the cell of one row, or the total of several. */
 function formatCell(rows: ContinuationRow[], field: SheetField): string {
   if (field !== 'completedPct') return formatMoney(sumColumn(rows, field));
   return formatPercentage(
     calculatePercentage(sumColumn(rows, 'completedCents'), sumColumn(rows, 'scheduledValueCents')),
   );
+}
+
+/** Leaves each amount column room for the longest scheduled value. A narrower window scrolls sideways. */
+function getMinTableWidth(rows: ContinuationRow[]): number {
+  const amountWidth = Math.max(
+    MIN_AMOUNT_WIDTH,
+    formatCell(rows, 'scheduledValueCents').length * CHARACTER_WIDTH + 2 * CELL_PADDING,
+  );
+  return MIN_WIDTH_WITHOUT_AMOUNTS + (SHEET_COLUMNS.length - 1) * amountWidth;
 }
 
 interface SheetRowProps {
@@ -73,7 +89,7 @@ export function ContinuationSheet({ rows, renderInput }: ContinuationSheetProps)
 
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
+      <ScrollView horizontal contentContainerStyle={[styles.scrollContent, { minWidth: getMinTableWidth(rows) }]}>
         <View role="table" aria-label={t('payApplications.continuationSheet')} style={styles.table}>
           <SheetRow
             isHeader
@@ -87,6 +103,7 @@ export function ContinuationSheet({ rows, renderInput }: ContinuationSheetProps)
                 variant="label"
                 color="mutedText"
                 align="right"
+                style={styles.headerText}
               >{`${letter}\n${t(`payApplications.columns.${field}`)}`}</AppText>
             )}
           />
@@ -111,13 +128,14 @@ export function ContinuationSheet({ rows, renderInput }: ContinuationSheetProps)
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: 4 },
-  scrollContent: { width: '100%', minWidth: 920 },
+  scrollContent: { width: '100%' },
   table: { flex: 1 },
   row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 4 },
   divided: { borderTopWidth: 1, borderColor: colors.divider },
-  heading: { flex: 2 },
-  cell: { flex: 1, minWidth: 96, alignItems: 'flex-end' },
-  percentageCell: { flex: 0.8, minWidth: 80, paddingLeft: 8 },
-  text: { fontSize: 14, lineHeight: 20 },
-  strongText: { fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 20 },
+  heading: { flexGrow: 0.2, flexBasis: 148 },
+  cell: { flex: 1, alignItems: 'flex-end' },
+  percentageCell: { flexGrow: 0, flexBasis: 76 },
+  text: { paddingRight: CELL_PADDING, fontSize: 14, lineHeight: 20 },
+  headerText: { paddingRight: CELL_PADDING },
+  strongText: { paddingRight: CELL_PADDING, fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 20 },
 }));

@@ -5,21 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { Pill, type PillProps } from '../../../components/basics/Pill';
 import { useToday } from '../../../hooks/useTime';
 
-type DisplayStatus = InvoiceSummary['status'] | 'partlyPaid' | 'credit';
+type DisplayStatus = InvoiceSummary['status'] | 'issued' | 'partlyPaid' | 'credit';
 
 const STATUS_STYLES: Record<DisplayStatus, Omit<PillProps, 'label'>> = {
   draft: { tone: 'neutral', icon: 'pencil-outline' },
   sent: { tone: 'info', icon: 'send' },
+  issued: { tone: 'info', icon: 'lock' },
   partlyPaid: { tone: 'info', icon: 'circle-half-full' },
   credit: { tone: 'warning', icon: 'cash-refund' },
   paid: { tone: 'success', icon: 'check' },
   void: { tone: 'neutral', icon: 'cancel' },
 };
 
-function getDisplayStatus({ status, totalCents, paidCents }: InvoiceSummary): DisplayStatus {
+function getDisplayStatus({ type, status, totalCents, paidCents }: InvoiceSummary): DisplayStatus {
   if (status !== 'sent') return status;
   if (totalCents < 0) return 'credit';
-  return paidCents > 0 ? 'partlyPaid' : 'sent';
+  if (paidCents > 0) return 'partlyPaid';
+  // Issuing a pay application locks its invoice without delivering it.
+  return type === 'pay_application' ? 'issued' : 'sent';
 }
 
 /** Belongs in a wrapping Row. */

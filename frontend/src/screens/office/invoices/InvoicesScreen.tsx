@@ -1,29 +1,28 @@
 import { formatMoney } from '@finish-tally/core/formatting';
-import { INVOICE_FILTERS, invoicePageSchema, type InvoiceListQuery } from '@finish-tally/core/schemas/invoice';
+import { INVOICE_FILTERS, invoicePageSchema } from '@finish-tally/core/schemas/invoice';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '../../../components/basics/Figure';
 import { Screen } from '../../../components/layouts/Screen';
-import { ChoiceChips } from '../../../components/lists/ChoiceChips';
-import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { ResponsiveList } from '../../../components/lists/ResponsiveList';
+import { Tabs } from '../../../components/navigation/Tabs';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { BillableProjectSheet } from './BillableProjectSheet';
 import { useInvoiceListLayout } from './useInvoiceListLayout';
 
+const FILTERS = ['all', ...INVOICE_FILTERS] as const;
+
 export function InvoicesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const layout = useInvoiceListLayout('company');
-  const [status, setStatus] = useState<InvoiceListQuery['status']>();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const status = filter === 'all' ? undefined : filter;
   const [isChoosingProject, setIsChoosingProject] = useState(false);
   const query = usePagedQuery('/invoices', invoicePageSchema, { params: { status } });
 
-  const statusOptions = [undefined, ...INVOICE_FILTERS].map((value) => ({
-    value,
-    label: t(`invoices.filter.${value ?? 'all'}`),
-  }));
+  const filterOptions = FILTERS.map((value) => ({ value, label: t(`invoices.filter.${value}`) }));
   const hero = query.data && (
     <Figure
       isLarge
@@ -47,11 +46,7 @@ export function InvoicesScreen(): ReactElement {
       <ResponsiveList
         {...layout}
         query={query}
-        header={
-          <ListToolbar>
-            <ChoiceChips label={t('common.status')} options={statusOptions} value={status} onChange={setStatus} />
-          </ListToolbar>
-        }
+        header={<Tabs label={t('common.status')} options={filterOptions} value={filter} onChange={setFilter} />}
         isFiltered={status !== undefined}
         emptyState={{
           icon: 'file-document-outline',

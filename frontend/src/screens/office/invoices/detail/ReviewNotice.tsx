@@ -8,10 +8,12 @@ import { Notice } from '../../../../components/states/Notice';
 import { useSession } from '../../../../contexts/SessionContext';
 import { useAction } from '../../../../hooks/useAction';
 import { useOpenPath } from '../../../../hooks/useAppNavigation';
+import { useFormat } from '../../../../hooks/useFormat';
 
 export function ReviewNotice({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
   const { api, isReadOnly: disabled } = useSession();
+  const format = useFormat();
   const openPath = useOpenPath();
   const path = `/invoices/${invoice.id}`;
   const markReviewed = useAction(() => api.post(`${path}/review`, invoiceSchema));
@@ -29,12 +31,13 @@ export function ReviewNotice({ invoice }: { invoice: Invoice }): ReactElement {
         actions={isDraft ? [updateAction, keepAction] : [keepAction]}
       />
       <RowCard>
-        {changedItems.map(({ id, isReceipt }) => (
+        {changedItems.map(({ id, isReceipt, name, date, isDeleted }) => (
           <ListRow
             key={id}
             leading={<IconTile tone="warning" icon={isReceipt ? 'receipt-text-outline' : 'clock-edit-outline'} />}
-            title={t(isReceipt ? 'invoices.changedReceipt' : 'invoices.changedShift')}
-            onPress={() => openPath(isReceipt ? `/receipts/${id}` : `/time-entries/${id}`)}
+            title={name ?? t('invoiceForm.materials')}
+            subtitle={`${format.date(date)} · ${t(isDeleted ? 'flags.removed' : 'flags.edited')}`}
+            onPress={isDeleted ? undefined : () => openPath(`/${isReceipt ? 'receipts' : 'time-entries'}/${id}`)}
           />
         ))}
       </RowCard>

@@ -1,6 +1,7 @@
 import { formatMoney } from '@finish-tally/core/formatting';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/basics/AppText';
 import { Button } from '../../../../components/basics/Button';
 import { RowCard } from '../../../../components/layouts/Card';
@@ -20,8 +21,8 @@ export interface ChecklistItem {
 interface ChecklistGroupProps {
   title: string;
   items: ChecklistItem[];
-  /** The price of the selected items. */
-  amountCents: number;
+  /** The price of the selected items. Null while one of them has no bill rate. */
+  amountCents: number | null;
   work: WorkSelection;
 }
 
@@ -43,19 +44,22 @@ export function ChecklistGroup({
         label={title}
         description={t('invoiceForm.selectedCount', { selectedCount, itemCount: items.length })}
         isSelected={selectedCount > 0}
-        trailing={<AppText variant="strong">{formatMoney(amountCents)}</AppText>}
+        trailing={
+          <AppText variant="strong">{amountCents === null ? t('common.rateNeeded') : formatMoney(amountCents)}</AppText>
+        }
         onPress={() => setSelected(itemIds, selectedCount === 0)}
       />
       {items.slice(0, visibleCount).map(({ id, label, description, value }) => (
-        <OptionRow
-          key={id}
-          role="checkbox"
-          label={label}
-          description={description}
-          isSelected={selectedIds.has(id)}
-          trailing={<AppText color="mutedText">{value}</AppText>}
-          onPress={() => setSelected([id], !selectedIds.has(id))}
-        />
+        <View key={id} style={styles.item}>
+          <OptionRow
+            role="checkbox"
+            label={label}
+            description={description}
+            isSelected={selectedIds.has(id)}
+            trailing={<AppText color="mutedText">{value}</AppText>}
+            onPress={() => setSelected([id], !selectedIds.has(id))}
+          />
+        </View>
       ))}
       {visibleCount < items.length && (
         <Button
@@ -68,3 +72,7 @@ export function ChecklistGroup({
     </RowCard>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { paddingLeft: 24 },
+});

@@ -40,15 +40,30 @@ export function DrawFields({ form, projectId, billing, drawCents }: DrawFieldsPr
     form.setValue('amountCents', remainingCents, { shouldDirty: true });
   }
 
-  if (contractValueCents <= 0) {
-    const action = { label: t('projects.edit'), onPress: () => navigation.navigate('EditProject', { projectId }) };
-    return <Notice tone="info" message={t('errors.contract_required')} actions={[action]} />;
-  }
-  if (remainingCents < 0) {
+  function renderNotice(): ReactElement | null {
+    if (contractValueCents <= 0) {
+      const action = { label: t('projects.edit'), onPress: () => navigation.navigate('EditProject', { projectId }) };
+      return <Notice tone="info" message={t('errors.contract_required')} actions={[action]} />;
+    }
+    if (remainingCents < 0) {
+      return (
+        <Notice
+          tone="warning"
+          message={t('errors.project_overbilled', { creditCents: formatMoney(-remainingCents) })}
+        />
+      );
+    }
+    if (!isOverCap) return null;
+    const actions = remainingCents > 0 ? [{ label: t('invoiceForm.billTheRest'), onPress: fillRemainingAmount }] : [];
     return (
-      <Notice tone="warning" message={t('errors.project_overbilled', { creditCents: formatMoney(-remainingCents) })} />
+      <Notice
+        tone="warning"
+        message={t('invoiceForm.overCap', { amount: formatMoney(remainingCents) })}
+        actions={actions}
+      />
     );
   }
+
   return (
     <Card>
       <Tabs
@@ -77,13 +92,7 @@ export function DrawFields({ form, projectId, billing, drawCents }: DrawFieldsPr
           isLarge
         />
       )}
-      {isOverCap && (
-        <Notice
-          tone="warning"
-          message={t('invoiceForm.overCap', { amount: formatMoney(remainingCents) })}
-          actions={remainingCents > 0 ? [{ label: t('invoiceForm.billTheRest'), onPress: fillRemainingAmount }] : []}
-        />
-      )}
+      {renderNotice()}
       <SegmentBar
         segments={[
           { value: billedCents, color: 'primary' },

@@ -11,10 +11,11 @@ import { FormScreen } from '../../../../components/forms/FormScreen';
 import { Section } from '../../../../components/layouts/Section';
 import { ChoiceChips } from '../../../../components/lists/ChoiceChips';
 import { useSession } from '../../../../contexts/SessionContext';
-import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useAppNavigation, useOpenPath } from '../../../../hooks/useAppNavigation';
 import { useNewId } from '../../../../hooks/useNewId';
 import { useEditForm } from '../../../../hooks/useSchemaForm';
 import { InvoiceTotals } from '../InvoiceTotals';
+import { useHasPayApplicationScreens } from '../useHasPayApplicationScreens';
 import { DrawFields } from './DrawFields';
 import { getDefaultAmountCents, getDrawSize, invoiceFormSchema, type InvoiceFormValues } from './invoiceFormSchema';
 import { RetainageFields } from './RetainageFields';
@@ -35,6 +36,8 @@ export function InvoiceForm({ title, project, billing, draftId, initialValues }:
   const { t } = useTranslation();
   const { api } = useSession();
   const navigation = useAppNavigation();
+  const openPath = useOpenPath();
+  const canWriteApplication = useHasPayApplicationScreens() && !draftId && billing.contractValueCents > 0;
   const newId = useNewId();
   const form = useEditForm(invoiceFormSchema, initialValues);
   const values = form.watch();
@@ -50,6 +53,10 @@ export function InvoiceForm({ title, project, billing, draftId, initialValues }:
     retainage: releaseRetainage(Number.isNaN(values.amountCents) ? 0 : values.amountCents),
   };
   const types: InvoiceInput['type'][] = billing.retainageHeldCents > 0 ? ['draw', 'tm', 'retainage'] : ['draw', 'tm'];
+  const writeApplication = {
+    label: t('invoiceForm.billByApplication'),
+    onPress: () => openPath(`/pay-applications/next/${project.id}`),
+  };
 
   function changeType(type: InvoiceInput['type']): void {
     if ((type === 'retainage') !== (values.type === 'retainage')) {
@@ -75,7 +82,7 @@ export function InvoiceForm({ title, project, billing, draftId, initialValues }:
       onSubmit={saveDraft}
       onSaved={draftId ? undefined : ({ id }) => navigation.replace('Invoice', { invoiceId: id })}
     >
-      <Section title={project.name}>
+      <Section title={project.name} action={canWriteApplication ? writeApplication : undefined}>
         <ChoiceChips
           label={t('invoiceForm.type')}
           options={types.map((value) => ({ value, label: t(`invoices.type.${value}`) }))}

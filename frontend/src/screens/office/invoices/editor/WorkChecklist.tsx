@@ -41,7 +41,10 @@ export function WorkChecklist({ items: { entries, receipts }, markupPct, work }:
     <>
       {uniqBy(entries, (entry) => entry.userId).map(({ userId, userName }) => {
         const workerEntries = entries.filter((entry) => entry.userId === userId);
-        const amountCents = priceSelection({ entries: workerEntries, receipts: [] });
+        const isRateMissing = workerEntries.some(
+          ({ id, billRateCents }) => billRateCents === null && work.selectedIds.has(id),
+        );
+        const amountCents = isRateMissing ? null : priceSelection({ entries: workerEntries, receipts: [] });
         return (
           <ChecklistGroup
             key={userId}
