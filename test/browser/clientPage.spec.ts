@@ -37,10 +37,6 @@ test('the client page weighs under 100 KB with its fonts and a logo', async ({ s
   await page.goto(`${server.url}/p/${publicToken}`, { waitUntil: 'networkidle' });
 
   const bodies = await Promise.all(requests.map(async (request) => (await request.response()).body()));
-  console.log(
-    Buffer.concat(bodies).length,
-    bodies.map((body) => body.length),
-  );
   expect(requests.filter((request) => request.resourceType() === 'font')).toHaveLength(3);
   expect(Buffer.concat(bodies).length).toBeLessThan(100_000);
 });

@@ -224,6 +224,15 @@ describe('the page', () => {
     },
   );
 
+  it('asks an address to wait after 300 forms and PDFs', async () => {
+    const visitor = createTestClient(server).http;
+    await Promise.all(Array.from({ length: 300 }, () => visitor.get('/p/unknown/pdf')));
+
+    const response = await visitor.post(`/p/${proposal.publicToken}/decline`);
+
+    expect(response).toMatchObject({ status: 429, data: expect.stringContaining('Too many tries') });
+  });
+
   it('answers a malformed body with HTML', async () => {
     const headers = { 'Content-Type': 'application/json' };
 

@@ -39,7 +39,7 @@ export function ClientsScreen(): ReactElement {
           )
         }
         renderItem={({ name, email, phone }, onPress) => (
-          <ListRow leading={<Avatar name={name} />} title={name} subtitle={email ?? phone} onPress={onPress} />
+          <ListRow leading={<Avatar name={name} />} title={name} subtitle={phone ?? email} onPress={onPress} />
         )}
         columns={[
           { title: t('common.name'), flex: 1.3, isStrong: true, renderCell: ({ name }) => name },
