@@ -172,7 +172,10 @@ summary::-webkit-details-marker {
 }
 
 @media print {
-  /* A printer leaves out backgrounds, so the dark theme's light text would vanish. */
+  :root {
+    color-scheme: light;
+  }
+  /* A printer leaves out backgrounds, so light text would vanish. */
   body,
   body * {
     background: none !important;

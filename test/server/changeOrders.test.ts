@@ -107,7 +107,7 @@ describe('an approved change order', () => {
   });
 
   it('is deleted with its company, as a signed proposal is', async () => {
-    await createSignedProposal(company);
+    await createSignedProposal(company, { clientId: null });
     const { id } = await createApprovedChangeOrder(company);
 
     await database('companies').where({ id: owner.companyId }).delete();

@@ -15,7 +15,7 @@ export function SignInPersonCard({ publicToken }: { publicToken: string }): Reac
   const openPage = useAction(() => Linking.openURL(url));
   return (
     <Card>
-      <Row wrap gap={4} justify="center">
+      <Row wrap justify="center">
         <Column gap={4} style={styles.text}>
           <AppText role="heading" aria-level={2} variant="strong">
             {t('signing.qrTitle')}
@@ -29,4 +29,4 @@ export function SignInPersonCard({ publicToken }: { publicToken: string }): Reac
   );
 }
 
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 128 } });
