@@ -10,7 +10,7 @@ const ROOT_DIRECTORY = join(import.meta.dirname, '..');
 /** Each width is about twice the displayed one, for high-density screens. */
 const SCREENSHOT_GROUPS = [
   { variant: 'light', widthPx: 640, names: ['clock', 'today', 'time-log', 'project'] },
-  { variant: 'desktop', widthPx: 1980, names: ['dashboard'] },
+  { variant: 'desktop', widthPx: 1980, names: ['timesheets'] },
 ];
 
 await copyFile(join(ROOT_DIRECTORY, 'frontend/assets/logo.svg'), join(PUBLIC_DIRECTORY, 'logo.svg'));

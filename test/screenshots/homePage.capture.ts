@@ -18,6 +18,6 @@ test('owner screens @phone', async ({ seed, openScreen, capture }) => {
 });
 
 test('web dashboard @desktop', async ({ seed, openScreen, capture }) => {
-  await openScreen(seed.users.maria, '/');
-  await capture('home-page-dashboard');
+  await openScreen(seed.users.maria, '/timesheets');
+  await capture('home-page-timesheets');
 });

@@ -65,3 +65,10 @@ test('messages', async ({ capturePage }) => {
   await capturePage('not-found', '/unknown');
   await capturePage('company-deleted', '/company-deleted');
 });
+
+test('server error', async ({ server, capturePage }) => {
+  const { database } = server.dependencies;
+  await database.schema.renameTable('passwordResets', 'renamedResets');
+  await capturePage('server-error', '/reset-password/unknown');
+  await database.schema.renameTable('renamedResets', 'passwordResets');
+});

@@ -127,7 +127,9 @@ describe('the trial reminder', () => {
   async function runReminderTask(owner, now) {
     server.setNow(now);
     await enqueueJob(database, 'sendTrialReminders', {});
-    await waitUntil(async () => expect(await database('graphile_worker.jobs')).toEqual([]));
+    const listPendingJobs = () =>
+      database('graphile_worker.jobs').whereIn('taskIdentifier', ['sendTrialReminders', 'sendMail']);
+    await waitUntil(async () => expect(await listPendingJobs()).toEqual([]));
     return server.mailbox.messages.filter(
       ({ recipients, subject }) => recipients.includes(owner.email) && subject.includes('trial'),
     );

@@ -47,6 +47,8 @@ export async function findActorByToken(database: Knex, token: string, now: Date)
     .join('sessions', 'sessions.userId', 'users.id')
     .where('sessions.tokenHash', hashToken(token))
     .where('sessions.expiresAt', '>', now)
+    // This runs on every request, and pg plans a named statement once for each connection.
+    .options({ name: 'findActorByToken' })
     .first<ActorRow | undefined>();
   if (!row) return null;
 
