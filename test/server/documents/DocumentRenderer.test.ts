@@ -1,7 +1,8 @@
-import { fork, spawnSync } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createDocumentRenderer, type DocumentRenderer } from '@finish-tally/backend/external/DocumentRenderer';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { isProcessRunning } from '../../support/childProcesses';
 import { readPdfPages, readWorkbook } from '../../support/readDocuments';
 import { createDoorRows, createPdfDocument, createTableBlock, LETTERHEAD } from './createPdfDocument';
 
@@ -10,12 +11,6 @@ beforeAll(() => {
   renderer = createDocumentRenderer();
 });
 afterAll(() => renderer.close());
-
-function isProcessRunning(processId: number): boolean {
-  const state = spawnSync('ps', ['-o', 'stat=', '-p', String(processId)], { encoding: 'utf8' }).stdout.trim();
-  // In a container without an init process, an orphan that has exited stays a zombie (Z).
-  return state !== '' && !state.startsWith('Z');
-}
 
 it('returns a PDF as a Buffer', async () => {
   const pdf = await renderer.renderPdf(createPdfDocument([]));

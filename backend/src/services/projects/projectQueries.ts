@@ -2,6 +2,7 @@ import { calculateMargin } from '@finish-tally/core/jobCost';
 import { sumLaborCosts } from '@finish-tally/core/pricing/laborTotals';
 import type { Project, ProjectListQuery, ProjectPage } from '@finish-tally/core/schemas/project';
 import type { Knex } from 'knex';
+import { applySearch } from '../../database/applySearch';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
 import type { LaborCostRow } from '../../models/laborCost';
@@ -37,13 +38,7 @@ function queryProjects(database: Knex, companyId: string, search?: string): Knex
   const query = database('projects')
     .leftJoin('clients', 'clients.id', 'projects.clientId')
     .where('projects.companyId', companyId);
-  for (const word of search?.match(/\S+/g) ?? []) {
-    query.whereRaw(
-      "strpos(lower(unaccent(concat_ws(' ', projects.name, projects.address, clients.name))), lower(unaccent(?))) > 0",
-      [word],
-    );
-  }
-  return query;
+  return applySearch(query, "concat_ws(' ', projects.name, projects.address, clients.name)", search);
 }
 
 function selectCosts(query: Knex.QueryBuilder): Knex.QueryBuilder {

@@ -19,11 +19,10 @@ export function FormContent({ footer, children }: { footer: ReactNode; children:
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <>
+    <View style={isDesktop ? styles.desktopContainer : styles.container}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight - insets.bottom + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        style={isDesktop && styles.desktopScroll}
         contentContainerStyle={[layout, styles.fields]}
       >
         {children}
@@ -36,13 +35,14 @@ export function FormContent({ footer, children }: { footer: ReactNode; children:
           {footer}
         </View>
       </KeyboardStickyView>
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
   // On a desktop the footer follows a short form instead of sitting at the bottom of the window.
-  desktopScroll: { flexGrow: 0 },
+  desktopContainer: { flexShrink: 1 },
   fields: { gap: 12, paddingBottom: SCREEN_PADDING / 2 },
   footer: { flexGrow: 0, gap: 8, paddingTop: 8, backgroundColor: colors.background },
 }));

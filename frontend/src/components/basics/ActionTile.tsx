@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/basics/AppText';
-import type { Command } from '../../../components/basics/Button';
-import { Icon, type IconName } from '../../../components/basics/Icon';
-import { Touchable } from '../../../components/basics/Touchable';
-import { CARD_RADIUS } from '../../../constants/layout';
-import { createThemedStyles } from '../../../hooks/useColors';
+import { AppText } from './AppText';
+import type { Command } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { CARD_RADIUS } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/useColors';
 
 export function ActionTile({ label, icon, disabled, onPress }: Command & { icon: IconName }): ReactElement {
   const styles = useStyles();
