@@ -1,0 +1,87 @@
+import {
+  payRateChangeSchema,
+  payRateHistorySchema,
+  payRateImpactSchema,
+  payRateInputSchema,
+  payRatePatchSchema,
+  payRateSchema,
+} from '@finish-tally/core/schemas/payRate';
+import {
+  OFFICE_ROLES,
+  userInputSchema,
+  userPageSchema,
+  userPatchSchema,
+  userSchema,
+} from '@finish-tally/core/schemas/user';
+import type { ApiRoute } from '../ApiRoute';
+
+export const CREW_ROUTES: ApiRoute[] = [
+  { method: 'get', path: '/users', summary: 'List users', roles: OFFICE_ROLES, response: userPageSchema },
+  {
+    method: 'post',
+    path: '/users',
+    summary: 'Invite a user',
+    roles: OFFICE_ROLES,
+    body: userInputSchema,
+    status: 201,
+    response: userSchema,
+  },
+  { method: 'get', path: '/users/:id', summary: 'Get a user', roles: OFFICE_ROLES, response: userSchema },
+  {
+    method: 'patch',
+    path: '/users/:id',
+    summary: 'Change a user',
+    roles: OFFICE_ROLES,
+    body: userPatchSchema,
+    response: userSchema,
+  },
+  { method: 'delete', path: '/users/:id', summary: 'Deactivate a user and keep their records', roles: OFFICE_ROLES },
+  {
+    method: 'post',
+    path: '/users/:id/reactivate',
+    summary: 'Reactivate a user',
+    roles: OFFICE_ROLES,
+    response: userSchema,
+  },
+  {
+    method: 'post',
+    path: '/users/:id/invite',
+    summary: 'Reissue an invite',
+    roles: OFFICE_ROLES,
+    response: userSchema,
+  },
+  {
+    method: 'get',
+    path: '/users/:id/pay-rates',
+    summary: "List a user's pay rates",
+    roles: OFFICE_ROLES,
+    response: payRateHistorySchema,
+  },
+  {
+    method: 'post',
+    path: '/users/:id/pay-rates',
+    summary: 'Add a pay rate and reprice from its date',
+    roles: OFFICE_ROLES,
+    body: payRateInputSchema,
+    status: 201,
+    response: payRateSchema,
+  },
+  {
+    method: 'post',
+    path: '/users/:id/pay-rates/preview',
+    summary: 'Price a rate change without saving it',
+    roles: OFFICE_ROLES,
+    body: payRateChangeSchema,
+    response: payRateImpactSchema,
+  },
+  { method: 'get', path: '/pay-rates/:id', summary: 'Get a pay rate', roles: OFFICE_ROLES, response: payRateSchema },
+  {
+    method: 'patch',
+    path: '/pay-rates/:id',
+    summary: 'Correct a pay rate',
+    roles: OFFICE_ROLES,
+    body: payRatePatchSchema,
+    response: payRateSchema,
+  },
+  { method: 'delete', path: '/pay-rates/:id', summary: 'Delete a pay rate', roles: OFFICE_ROLES },
+];

@@ -1,0 +1,125 @@
+import {
+  changeOrderInputSchema,
+  changeOrderPageSchema,
+  changeOrderPatchSchema,
+  changeOrderSchema,
+} from '@finish-tally/core/schemas/changeOrder';
+import { pageQuerySchema } from '@finish-tally/core/schemas/page';
+import {
+  proposalInputSchema,
+  proposalListQuerySchema,
+  proposalPageSchema,
+  proposalPatchSchema,
+  proposalSchema,
+} from '@finish-tally/core/schemas/proposal';
+import { sendInputSchema } from '@finish-tally/core/schemas/signature';
+import { OFFICE_ROLES } from '@finish-tally/core/schemas/user';
+import type { ApiRoute } from '../ApiRoute';
+
+export const PROPOSAL_ROUTES: ApiRoute[] = [
+  {
+    method: 'get',
+    path: '/proposals',
+    summary: 'List proposals',
+    roles: OFFICE_ROLES,
+    query: proposalListQuerySchema,
+    response: proposalPageSchema,
+  },
+  {
+    method: 'post',
+    path: '/projects/:id/proposals',
+    summary: 'Draft a proposal',
+    roles: OFFICE_ROLES,
+    body: proposalInputSchema,
+    status: 201,
+    response: proposalSchema,
+  },
+  { method: 'get', path: '/proposals/:id', summary: 'Get a proposal', roles: OFFICE_ROLES, response: proposalSchema },
+  { method: 'get', path: '/proposals/:id/pdf', summary: 'Print a proposal', roles: OFFICE_ROLES, files: ['pdf'] },
+  {
+    method: 'patch',
+    path: '/proposals/:id',
+    summary: 'Revise an unsigned proposal',
+    roles: OFFICE_ROLES,
+    body: proposalPatchSchema,
+    response: proposalSchema,
+  },
+  {
+    method: 'post',
+    path: '/proposals/:id/send',
+    summary: 'Publish a proposal and optionally email its link',
+    roles: OFFICE_ROLES,
+    body: sendInputSchema,
+    response: proposalSchema,
+  },
+  {
+    method: 'post',
+    path: '/proposals/:id/withdraw',
+    summary: 'Withdraw a proposal',
+    roles: OFFICE_ROLES,
+    response: proposalSchema,
+  },
+  { method: 'delete', path: '/proposals/:id', summary: 'Delete a draft proposal', roles: OFFICE_ROLES },
+  {
+    method: 'get',
+    path: '/projects/:id/change-orders',
+    summary: "List a project's change orders",
+    roles: OFFICE_ROLES,
+    query: pageQuerySchema,
+    response: changeOrderPageSchema,
+  },
+  {
+    method: 'post',
+    path: '/projects/:id/change-orders',
+    summary: 'Draft a change order',
+    roles: OFFICE_ROLES,
+    body: changeOrderInputSchema,
+    status: 201,
+    response: changeOrderSchema,
+  },
+  {
+    method: 'get',
+    path: '/change-orders/:id',
+    summary: 'Get a change order',
+    roles: OFFICE_ROLES,
+    response: changeOrderSchema,
+  },
+  {
+    method: 'get',
+    path: '/change-orders/:id/pdf',
+    summary: 'Print a change order',
+    roles: OFFICE_ROLES,
+    files: ['pdf'],
+  },
+  {
+    method: 'patch',
+    path: '/change-orders/:id',
+    summary: 'Revise an unapproved change order',
+    roles: OFFICE_ROLES,
+    body: changeOrderPatchSchema,
+    response: changeOrderSchema,
+  },
+  {
+    method: 'post',
+    path: '/change-orders/:id/send',
+    summary: 'Publish a change order and optionally email its link',
+    roles: OFFICE_ROLES,
+    body: sendInputSchema,
+    response: changeOrderSchema,
+  },
+  {
+    method: 'post',
+    path: '/change-orders/:id/approve',
+    summary: 'Mark a change order approved, which locks it',
+    roles: OFFICE_ROLES,
+    response: changeOrderSchema,
+  },
+  {
+    method: 'post',
+    path: '/change-orders/:id/withdraw',
+    summary: 'Withdraw a change order',
+    roles: OFFICE_ROLES,
+    response: changeOrderSchema,
+  },
+  { method: 'delete', path: '/change-orders/:id', summary: 'Delete a draft change order', roles: OFFICE_ROLES },
+];

@@ -1,0 +1,117 @@
+import {
+  assignmentBatchSchema,
+  assignmentInputSchema,
+  assignmentPageSchema,
+  assignmentPatchSchema,
+  assignmentRangeSchema,
+  assignmentSchema,
+  dayCopySchema,
+  scheduleSchema,
+  seenAssignmentsSchema,
+} from '@finish-tally/core/schemas/assignment';
+import {
+  notificationFilterSchema,
+  notificationIdsSchema,
+  notificationPageSchema,
+  notificationSummarySchema,
+} from '@finish-tally/core/schemas/notification';
+import { pageQuerySchema } from '@finish-tally/core/schemas/page';
+import { OFFICE_ROLES, ROLES } from '@finish-tally/core/schemas/user';
+import type { ApiRoute } from '../ApiRoute';
+
+export const SCHEDULE_ROUTES: ApiRoute[] = [
+  {
+    method: 'get',
+    path: '/schedule',
+    summary: "List the caller's assignments from today",
+    roles: ROLES,
+    response: scheduleSchema,
+  },
+  {
+    method: 'post',
+    path: '/schedule/seen',
+    summary: "Mark the caller's assignments as seen",
+    roles: ROLES,
+    body: seenAssignmentsSchema,
+  },
+  {
+    method: 'get',
+    path: '/assignments',
+    summary: 'List the assignments of a date range',
+    roles: OFFICE_ROLES,
+    query: assignmentRangeSchema,
+    response: assignmentPageSchema,
+  },
+  {
+    method: 'post',
+    path: '/assignments',
+    summary: 'Assign a user to a project',
+    roles: OFFICE_ROLES,
+    body: assignmentInputSchema,
+    status: 201,
+    response: assignmentSchema,
+  },
+  {
+    method: 'post',
+    path: '/assignments/batch',
+    summary: 'Assign several users on several dates',
+    roles: OFFICE_ROLES,
+    body: assignmentBatchSchema,
+    status: 201,
+    response: assignmentPageSchema,
+  },
+  {
+    method: 'post',
+    path: '/assignments/copy',
+    summary: "Copy one day's assignments to another day",
+    roles: OFFICE_ROLES,
+    body: dayCopySchema,
+    status: 201,
+    response: assignmentPageSchema,
+  },
+  {
+    method: 'get',
+    path: '/assignments/:id',
+    summary: 'Get an assignment',
+    roles: OFFICE_ROLES,
+    response: assignmentSchema,
+  },
+  {
+    method: 'patch',
+    path: '/assignments/:id',
+    summary: 'Change an assignment',
+    roles: OFFICE_ROLES,
+    body: assignmentPatchSchema,
+    response: assignmentSchema,
+  },
+  { method: 'delete', path: '/assignments/:id', summary: 'Delete an assignment', roles: OFFICE_ROLES },
+  {
+    method: 'get',
+    path: '/notifications',
+    summary: "List the caller's notifications",
+    roles: ROLES,
+    query: pageQuerySchema,
+    response: notificationPageSchema,
+  },
+  {
+    method: 'get',
+    path: '/notifications/summary',
+    summary: 'Get the unread count and the undelivered notifications',
+    roles: ROLES,
+    response: notificationSummarySchema,
+  },
+  {
+    method: 'post',
+    path: '/notifications/delivered',
+    summary: 'Confirm that a device showed notifications',
+    roles: ROLES,
+    body: notificationIdsSchema,
+  },
+  {
+    method: 'post',
+    path: '/notifications/read',
+    summary: 'Mark notifications as read',
+    roles: ROLES,
+    body: notificationFilterSchema,
+  },
+];
