@@ -53,3 +53,19 @@ test('a voided application is redone from its amounts', async ({ page, server, o
   await expect(page.getByRole('heading', { name: 'Pay application #2', exact: true })).toBeVisible();
   await expect(page.getByLabel('Payment due now: $1,334.00').first()).toBeVisible();
 });
+
+test('a saved draft keeps its amounts when it is edited', async ({ page, server, openDashboard }) => {
+  const contract = await createContract(server);
+  await saveSchedule(contract);
+  await openDashboard(contract.owner, `/pay-applications/next/${contract.project.id}`);
+  await page.getByLabel('This period: Phase 1').fill('700');
+  await page.getByRole('button', { name: 'Save and review' }).click();
+
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await expect(page.getByLabel('This period: Phase 1')).toHaveValue('$700.00');
+  await page.getByLabel('This period: Phase 2').fill('50');
+  await page.getByRole('button', { name: 'Save and review' }).click();
+
+  await page.getByRole('button', { name: 'Issue', exact: true }).waitFor();
+  await expect(page.getByLabel('Payment due now: $750.00').first()).toBeVisible();
+});

@@ -8,13 +8,10 @@ import { SelectField } from '../../../../components/forms/SelectField';
 import { TextField } from '../../../../components/forms/TextField';
 import { ResponsiveColumns } from '../../../../components/layouts/ResponsiveColumns';
 import { ChoiceChips } from '../../../../components/lists/ChoiceChips';
+import { LANGUAGE_OPTIONS } from '../../../../constants/languages';
 import type { InvoiceFormState } from './invoiceFormSchema';
 
 const TERM_DAY_COUNTS = [0, 15, 30];
-const LANGUAGE_OPTIONS = [
-  { value: 'en', label: 'English' },
-  { value: 'es', label: 'Español' },
-];
 
 export function TermsFields({ form: { control, setValue } }: { form: InvoiceFormState }): ReactElement {
   const { t } = useTranslation();
