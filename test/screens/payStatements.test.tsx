@@ -38,6 +38,17 @@ it('issues for the rest of the crew while one worker needs a rate', async () => 
   expect(screen.getByText('No pay rate for Mon, Jan 4')).toBeOnTheScreen();
 });
 
+it('issues nothing when a total changes while the confirmation is open', async () => {
+  await launchAs(company.owner, '/pay-statements/issue');
+  await pressControl('Issue 1 statement');
+  await addWorkDays(company, '2027-01-09', [1]);
+  await screen.findByLabelText('Gross pay: $890.00');
+
+  await pressControl('Issue');
+
+  expect(await screen.findByText(/Nothing was issued.*\$890\.00/)).toBeOnTheScreen();
+});
+
 it('previews any dates', async () => {
   await launchAs(company.owner, '/pay-statements/issue');
 

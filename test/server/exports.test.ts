@@ -114,6 +114,13 @@ describe('job costs', () => {
     expect(projectRow.slice(2, -1)).toEqual([42, 860, 349.55, 1209.55, 10_000, 1309.55, 8690.45]);
   });
 
+  it('shows "Rate needed" for labor that has no rate', async () => {
+    company = await createCompany(server, { worker: { hourlyRateCents: null } });
+    await addWorkDays(company, '2027-01-04', [8]);
+
+    expect((await getCsvRows('job-costs'))[0].slice(2, 4)).toEqual(['8.00', 'Rate needed']);
+  });
+
   it('adds a column for the labor burden when the company has one', async () => {
     await server.dependencies
       .database('companies')

@@ -58,6 +58,13 @@ describe('Gusto', () => {
     expect((await getPreviewRow()).adjustmentCents).toBe(2000);
   });
 
+  it('writes the hours of a worker who has no rate', async () => {
+    company = await createCompany(server, { worker: { hourlyRateCents: null } });
+    await addWorkDays(company, '2027-01-04', [8]);
+
+    expect((await getLines('gusto'))[1]).toBe('Ortega,Luis,,8.00,0.00,0.00,0.00');
+  });
+
   it('refuses the file while an entry is open', async () => {
     await clockIn(company, '2027-01-08 17:30');
 

@@ -1,6 +1,7 @@
 import type { DateRange } from '@finish-tally/core/calendar';
 import { getPayrollName } from '@finish-tally/core/payroll/payrollName';
 import type { GustoRow } from '@finish-tally/core/schemas/export';
+import type { PayProblem } from '@finish-tally/core/schemas/payStatement';
 import { compact, keyBy, sumBy, uniq, zip } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { renderCsv } from '../../documents/csv/renderCsv';
@@ -48,6 +49,11 @@ async function sumReimbursements(
   return keyBy(rows, ({ userId }) => userId);
 }
 
+/** The file has no rates, so a missing one matters only where it would falsify an adjustment. */
+function blocksExport({ type }: PayProblem, hasStatements: boolean): boolean {
+  return type === 'open_entry' || type === 'needs_review' || (type === 'rate_needed' && hasStatements);
+}
+
 function hasContent(row: GustoRow): boolean {
   const { regularMs, overtimeMs, doubleTimeMs, reimbursementCents, omittedReimbursementCents, adjustmentCents } = row;
   const values = [regularMs, overtimeMs, doubleTimeMs, reimbursementCents, omittedReimbursementCents, adjustmentCents];
@@ -74,7 +80,7 @@ export async function listGustoRows(database: Knex, actor: Actor, period: DateRa
       hasRateChange: uniq(compact(lines.map((line) => line.rateCents))).length > 1,
       supplementCents: sumBy(lines, (line) => (line.type === 'overtimeSupplement' ? line.amountCents : 0)),
       adjustmentCents: adjustments.get(user.id) ?? 0,
-      blockers: blockers.filter(({ type }) => type === 'open_entry' || type === 'needs_review'),
+      blockers: blockers.filter((blocker) => blocksExport(blocker, adjustments.has(user.id))),
     }))
     .filter(hasContent);
 }
@@ -84,7 +90,7 @@ export async function exportGustoHours(database: Knex, actor: Actor, period: Dat
   const blockedRow = gustoRows.find((row) => row.blockers.length > 0);
   if (blockedRow) {
     const { userId, userName, blockers } = blockedRow;
-    const message = `User ${userId} has an entry that is open or needs review`;
+    const message = `The hours of user ${userId} are blocked by: ${blockers.map(({ type }) => type).join(', ')}`;
     throw new ConflictError('gusto_export_blocked', message, { userName, blockers });
   }
 

@@ -46,14 +46,14 @@ export async function buildJobCostsReport(database: Knex, actor: Actor, query: R
       { header: labels.marginPct, type: 'percentage' },
     ],
     rows: sortBy(projects, [({ name }) => name.toLowerCase()]).map((project) => {
-      const { durationMs, costCents: laborCostCents } = sumLaborCosts(laborByProject[project.id] ?? []);
+      const { durationMs, unpricedMs, costCents: laborCostCents } = sumLaborCosts(laborByProject[project.id] ?? []);
       const materialsCostCents = materialsByProject[project.id]?.amountCents ?? 0;
       const periodCost = calculateMargin({ ...project, laborCostCents, materialsCostCents, laborBurdenPct });
       return [
         project.name,
         project.clientName,
         durationMs,
-        laborCostCents,
+        laborCostCents === 0 && unpricedMs > 0 ? labels.rateNeeded : laborCostCents,
         ...(hasBurden ? [periodCost.laborBurdenCents] : []),
         materialsCostCents,
         periodCost.totalCostCents,

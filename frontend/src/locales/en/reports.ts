@@ -61,7 +61,7 @@ export const reports = {
   errors: {
     export_too_large:
       'That’s {{rowCount, number}} rows, and this format takes {{maxRowCount, number}}. Choose fewer days, a filter or another format.',
-    gusto_export_blocked: '{{userName}} has a shift that is open or needs confirming. Fix it first.',
+    gusto_export_blocked: '{{userName}} has something to fix before you can download this file.',
     quickbooks_too_many_invoices:
       'That’s {{itemCount, number}} invoices, and QuickBooks takes {{maxCount, number}}. Choose fewer days.',
     quickbooks_too_many_lines:
