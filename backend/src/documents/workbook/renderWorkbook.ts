@@ -41,7 +41,7 @@ function buildRow(row: DataCell[], columns: DataColumn[]): CellObject[] {
   return columns.map((column, index) => {
     const cell = buildCell(row[index] ?? null, column);
     const indent = getIndent(columns, index);
-    return indent ? { ...cell, indent } : cell;
+    return indent ? { ...cell, align: 'left', indent } : cell;
   });
 }
 
