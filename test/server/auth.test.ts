@@ -24,6 +24,12 @@ describe('sign-up', () => {
     expect((await owner.get('/projects')).items).toMatchObject([{ name: 'Shop & travel', isBuiltIn: true }]);
   });
 
+  it('names the built-in project in the language of the owner', async () => {
+    const owner = await createOwner(server, { language: 'es' });
+
+    expect((await owner.get('/projects')).items).toMatchObject([{ name: 'Taller y traslados' }]);
+  });
+
   it('refuses an email that is in use, whatever its letter case', async () => {
     const { email } = await createOwner(server);
 

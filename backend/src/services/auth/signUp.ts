@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import type { Language } from '@finish-tally/core/formatting';
 import type { SignUpInput } from '@finish-tally/core/schemas/auth';
 import { hash as hashPassword } from '@node-rs/argon2';
 import type { Knex } from 'knex';
 import { getInitialTrialEnd, WORKER_LIMIT } from '../plans/trial';
 import { createSession, type Session } from './sessions';
 
-const BUILT_IN_PROJECT_NAME = 'Shop & travel';
+/** The owner's language decides the initial name, which the office can change. */
+const BUILT_IN_PROJECT_NAMES: Record<Language, string> = { en: 'Shop & travel', es: 'Taller y traslados' };
 
 /** Creates a company with its owner and built-in project, and signs the owner in. */
 export async function signUp(database: Knex, input: SignUpInput, now: Date): Promise<Session> {
-  const { companyName, timeZone, weekStart, overtimeRule, name, email, language } = input;
+  const { companyName, timeZone, weekStart, overtimeRule, name, email, language = 'en' } = input;
   const passwordHash = await hashPassword(input.password);
   const companyId = randomUUID();
   const userId = randomUUID();
@@ -31,7 +33,7 @@ export async function signUp(database: Knex, input: SignUpInput, now: Date): Pro
     await trx('projects').insert({
       id: randomUUID(),
       companyId,
-      name: BUILT_IN_PROJECT_NAME,
+      name: BUILT_IN_PROJECT_NAMES[language],
       isBuiltIn: true,
       createdAt,
     });

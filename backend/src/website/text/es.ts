@@ -40,7 +40,7 @@ export const spanishText: PageText = {
         'Horas extra de Nevada: 1.5× después de 40 horas a la semana, y después de 8 horas en 24 con tarifas menores de $18.00.',
       colorado: 'Horas extra de Colorado: 1.5× después de 12 horas al día, 12 seguidas o 40 a la semana.',
     },
-    overtimeNote: 'Puedes cambiarlo en Ajustes.',
+    overtimeNote: 'Puedes cambiarlo en Configuración.',
   },
   passwordReset: {
     requestTitle: 'Restablece tu contraseña',
@@ -67,7 +67,7 @@ export const spanishText: PageText = {
   },
   account: {
     title: 'Cuenta',
-    roles: { owner: 'Dueño', office: 'Oficina', worker: 'Cuadrilla' },
+    roles: { owner: 'Dueño', office: 'Oficina', worker: 'Trabajador' },
     profile: 'Perfil',
     language: 'Idioma',
     save: 'Guardar',

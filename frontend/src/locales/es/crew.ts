@@ -10,7 +10,7 @@ export const crew: typeof english = {
     groups: {
       workers: 'Trabajadores',
       office: 'Oficina',
-      deactivated: 'De baja',
+      deactivated: 'Desactivados',
     },
     roles: {
       owner: 'Dueño',
@@ -19,11 +19,11 @@ export const crew: typeof english = {
     },
     roleHints: {
       worker: 'Marca entrada y solo ve sus horas y su pago.',
-      office: 'Maneja trabajos, pagos y cobros. No cuenta para tu plan.',
+      office: 'Maneja trabajos, pagos y cobros. No cuenta para el límite de tu plan.',
     },
     emptyTitle: 'Invita a tu cuadrilla',
     emptyMessage: 'Mándale un código a cada persona y podrán marcar entrada hoy.',
-    noDeactivatedTitle: 'No hay nadie de baja',
+    noDeactivatedTitle: 'No hay nadie desactivado',
     noDeactivatedMessage: 'Quienes se van aparecen aquí, y sus horas se conservan.',
     invite: 'Invitar a alguien',
     role: 'Puesto',
@@ -67,7 +67,7 @@ export const crew: typeof english = {
     from: 'Desde el {{date}}',
     billedAt: 'Se cobra a {{rate}}/h',
     current: 'Actual',
-    emptyTitle: 'Todavía no hay tarifa',
+    emptyTitle: 'Aún no hay tarifa',
     emptyMessage: 'Las horas se guardan y se calculan cuando agregues una.',
     add: 'Agregar tarifa',
     correct: 'Corregir tarifa',
@@ -75,7 +75,7 @@ export const crew: typeof english = {
     deleteFrom: 'Eliminar la tarifa del {{date}}',
     hourlyPay: 'Pago por hora',
     billRate: 'Tarifa de cobro (opcional)',
-    billRateHint: 'Lo que paga el cliente por hora en tiempo y materiales. Los trabajadores no la ven.',
+    billRateHint: 'Lo que paga el cliente por hora en las facturas de horas y materiales. Los trabajadores no la ven.',
     startsOn: 'A partir del',
     startsOnHint: 'Los turnos anteriores conservan su tarifa.',
     repriceTitle: '¿Cambiar el pago de horas pasadas?',
@@ -103,7 +103,7 @@ export const crew: typeof english = {
   },
   errors: {
     plan_limit_reached:
-      'Llegaste al límite del plan. Cubre {{workerLimit}} trabajadores: desactiva a uno para hacer lugar. El personal de oficina no cuenta.',
+      'Llegaste al límite del plan. Cubre {{workerLimit}} trabajadores: desactiva a uno para hacer espacio. El personal de oficina no cuenta.',
     invite_already_used: 'Esta persona ya se unió.',
     user_deactivated: 'Esta persona está desactivada. Reactívala primero.',
     owner_fixed: 'No se puede desactivar al dueño ni cambiarle el puesto.',

@@ -62,7 +62,7 @@ export const dashboard: typeof english = {
     },
     invoice_review: {
       title: 'Revisa la factura #{{subject}}',
-      detail: 'Cambiaron horas o recibos ya cobrados',
+      detail: 'Cambiaron horas o recibos ya facturados',
     },
     mail_failed: {
       title: 'No se pudo enviar un correo',

@@ -78,7 +78,7 @@ export const payApplications: typeof english = {
     schedule_of_values_required: 'Primero, el desglose debe sumar el contrato original.',
     schedule_of_values_locked: 'El desglose queda fijo al emitir una solicitud. Usa una orden de cambio.',
     schedule_description_required: 'Ponle nombre a esta partida.',
-    schedule_row_unknown: 'El desglose cambió. Recarga la página e intenta de nuevo.',
+    schedule_row_unknown: 'El desglose cambió. Recarga la página e inténtalo de nuevo.',
     schedule_row_out_of_range: '“{{description}}” debe quedar entre $0.00 y {{scheduledValueCents}}.',
     application_period_too_early: 'Este periodo no puede terminar antes que el de la solicitud anterior.',
     pay_application_draft_exists: 'Este trabajo ya tiene un borrador de solicitud. Termínalo o elimínalo primero.',

@@ -25,7 +25,7 @@ export const payroll: typeof english = {
     adjustment: 'Ajuste',
     adjustmentNote: 'Horas o tarifas que cambiaron después de un talón anterior',
     supplementNote: 'Hasta la tarifa promedio de la semana',
-    shifts: 'Horarios trabajados',
+    shifts: 'Entradas y salidas',
     partialShift: 'Solo horas de este periodo',
     issued: 'Emitido',
     issuedOn: 'Emitido el {{date}}.',
@@ -74,7 +74,10 @@ export const payroll: typeof english = {
       fix: 'Agrega el turno si trabajó',
     },
     pending_correction: { title: 'Pidió corregir el {{date}}', fix: 'Aprueba o rechaza la corrección' },
-    phone_not_synced: { title: 'Su teléfono no ha sincronizado desde el cierre', fix: 'Revisa si faltan horas' },
+    phone_not_synced: {
+      title: 'Su teléfono no se ha conectado desde que terminó el periodo',
+      fix: 'Revisa si faltan horas',
+    },
   },
   errors: {
     period_reversed: 'El último día no puede ser antes del primero.',

@@ -5,7 +5,7 @@ export const reports: typeof english = {
     export: 'Exportar',
     regularHours: 'Horas normales',
     overtimeHours: 'Horas extra',
-    doubleTimeHours: 'Horas dobles',
+    doubleTimeHours: 'Tiempo doble',
     toReview: 'Por revisar',
     nothingToReview: 'Nada',
     requestCount_one: '{{count}} corrección',
@@ -18,7 +18,7 @@ export const reports: typeof english = {
     addShift: 'Agregar un turno',
     noShifts: 'No hay turnos este día.',
     emptyTitle: 'No hay horas en este periodo',
-    emptyMessage: 'Las horas aparecen aquí en cuanto tu cuadrilla marca la entrada.',
+    emptyMessage: 'Las horas aparecen aquí en cuanto tu cuadrilla marca entrada.',
   },
   reports: {
     chooseReport: 'Elige un reporte',
