@@ -1,3 +1,4 @@
+import type { Appearance } from '@finish-tally/frontend/src/AppRoot';
 import { createApp } from '@finish-tally/frontend/src/createApp';
 import { registerRootComponent } from 'expo';
 import { payApplicationRoutes } from './src/routes/payApplicationRoutes';
@@ -8,7 +9,16 @@ function openSignInPage(): void {
   window.location.replace(`/sign-in?next=${encodeURIComponent(window.location.pathname + window.location.search)}`);
 }
 
+/** `lang` selects the screen reader's voice, and `colorScheme` the color of the scrollbars. */
+function updateDocument({ language, isDark }: Appearance): void {
+  document.documentElement.lang = language;
+  document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
+}
+
 const services = createBrowserServices(window.location.origin, { kind: 'cookie', openSignInPage });
-registerRootComponent(
-  createApp(services, { basePath: '/app', extraRoutes: [payrollRoutes, payApplicationRoutes] }).Root,
-);
+const app = createApp(services, {
+  basePath: '/app',
+  extraRoutes: [payrollRoutes, payApplicationRoutes],
+  onAppearanceChange: updateDocument,
+});
+registerRootComponent(app.Root);

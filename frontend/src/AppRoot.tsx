@@ -1,6 +1,7 @@
+import type { Language } from '@finish-tally/core/formatting';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,8 +19,18 @@ import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { StartupErrorScreen } from './screens/auth/StartupErrorScreen';
 import { SessionRoot } from './SessionRoot';
 
+export interface Appearance {
+  language: Language;
+  isDark: boolean;
+}
+
+interface AppRootProps {
+  routes: FeatureRoutes[];
+  onAppearanceChange?: (appearance: Appearance) => void;
+}
+
 /** Provides the theme and language, and shows what the authentication state calls for. */
-export function AppRoot({ routes }: { routes: FeatureRoutes[] }): ReactElement | null {
+export function AppRoot({ routes, onAppearanceChange }: AppRootProps): ReactElement | null {
   const services = useServices();
   const authState = useStore(services.auth.store);
   const preferences = useStore(services.preferences.store);
@@ -31,6 +42,7 @@ export function AppRoot({ routes }: { routes: FeatureRoutes[] }): ReactElement |
   const language = authState.status === 'signedIn' ? authState.profile.user.language : preferences.language;
   const i18n = useMemo(() => createI18n(language), [language]);
   const isDark = (preferences.theme === 'system' ? systemScheme : preferences.theme) === 'dark';
+  useEffect(() => onAppearanceChange?.({ language, isDark }), [onAppearanceChange, language, isDark]);
   // The splash screen stays until something is rendered.
   if (authState.status === 'loading' || !(hasFonts || fontError)) return null;
 

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { AppRoot } from './AppRoot';
+import { AppRoot, type Appearance } from './AppRoot';
 import { AppContext } from './contexts/AppContext';
 import { APP_ROUTES } from './navigation/appRoutes';
 import type { FeatureRoutes } from './navigation/routeTypes';
@@ -12,6 +12,8 @@ export interface AppOptions {
   extraRoutes?: FeatureRoutes[];
   /** The URL prefix of every screen. */
   basePath?: string;
+  /** Called at startup too. */
+  onAppearanceChange?: (appearance: Appearance) => void;
 }
 
 export interface App {
@@ -21,7 +23,8 @@ export interface App {
   stop: () => void;
 }
 
-export function createApp(services: AppServices, { extraRoutes = [], basePath = '' }: AppOptions = {}): App {
+export function createApp(services: AppServices, options: AppOptions = {}): App {
+  const { extraRoutes = [], basePath = '', onAppearanceChange } = options;
   const auth = new AuthService(services);
   const preferences = new PreferencesService(services);
   const context = { ...services, auth, preferences, basePath };
@@ -31,7 +34,7 @@ export function createApp(services: AppServices, { extraRoutes = [], basePath = 
   return {
     Root: () => (
       <AppContext value={context}>
-        <AppRoot routes={routes} />
+        <AppRoot routes={routes} onAppearanceChange={onAppearanceChange} />
       </AppContext>
     ),
     async synchronize() {

@@ -21,6 +21,7 @@ export function OutlinedInput({ isLarge, accessory, ...props }: OutlinedInputPro
       <TextInput
         mode="outlined"
         aria-label={props.label}
+        maxFontSizeMultiplier={isLarge ? 1.2 : 1.5}
         outlineStyle={styles.outline}
         style={styles.input}
         contentStyle={[
@@ -39,7 +40,8 @@ export function OutlinedInput({ isLarge, accessory, ...props }: OutlinedInputPro
 const useStyles = createThemedStyles((colors) => ({
   outline: { borderRadius: CONTROL_RADIUS },
   input: { backgroundColor: colors.surface },
-  content: { width: '100%', minHeight: 52 },
+  // Paper's outline is 2 px taller than its content.
+  content: { width: '100%', minHeight: 50 },
   large: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 26 },
   multiline: { minHeight: 88, paddingTop: 14 },
   withAccessory: { paddingRight: MIN_TOUCH_SIZE },

@@ -39,7 +39,8 @@ export function ListRow({
         <AppText variant="strong">{title}</AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         {pills ? (
-          <Row wrap gap={4} style={styles.pills}>
+          <Row wrap gap={4}>
+            <View style={styles.emptyLine} />
             {pills}
           </Row>
         ) : null}
@@ -77,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 11,
   },
-  pills: { marginTop: 4 },
+  // Adds one gap above the pills, and none when they render nothing.
+  emptyLine: { width: '100%' },
   value: { maxWidth: '50%' },
 });

@@ -5,6 +5,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_RADIUS } from '../../constants/layout';
 import { FeedbackContext, type Confirmation, type Feedback } from '../../contexts/FeedbackContext';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
 import { Sheet } from './Sheet';
@@ -36,6 +37,7 @@ function ConfirmationSheet({
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
+  const isDesktop = useIsDesktop();
   const [message, setMessage] = useState('');
   const [confirmation, setConfirmation] = useState<OpenConfirmation | null>(null);
   const feedback = useMemo<Feedback>(
@@ -60,7 +62,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
           duration={Math.max(MIN_SNACKBAR_DURATION_MS, message.length * READING_MS_PER_CHARACTER)}
           onDismiss={() => setMessage('')}
           pointerEvents="none"
-          wrapperStyle={[styles.wrapper, { top }]}
+          wrapperStyle={[styles.wrapper, !isDesktop && { top, bottom: 'auto' }]}
           style={styles.snackbar}
         >
           {message}
@@ -70,8 +72,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   );
 }
 
-// The bottom of a screen holds its main button, so the snackbar sits below the app bar and lets taps through.
+// A phone screen has its main figure under the app bar and its main button at the bottom, so there the snackbar covers
+// the app bar and lets taps through.
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', alignItems: 'center', marginTop: 48 },
-  snackbar: { width: '92%', maxWidth: 480, borderRadius: CONTROL_RADIUS },
+  wrapper: { alignItems: 'center' },
+  snackbar: { width: '92%', maxWidth: 480, marginTop: 4, marginBottom: 24, borderRadius: CONTROL_RADIUS },
 });

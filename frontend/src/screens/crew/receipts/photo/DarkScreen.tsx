@@ -1,4 +1,5 @@
 import { DARK_COLORS } from '@finish-tally/core/brand';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ export function DarkScreen({ title, accessory, onClose, children }: DarkScreenPr
   const insets = useSafeAreaInsets();
   return (
     <ThemeProvider theme={DARK_THEME}>
+      <StatusBar style="light" />
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row gap={4} style={styles.bar}>
           <IconButton icon="close" color="text" label={t('common.close')} onPress={onClose} />
