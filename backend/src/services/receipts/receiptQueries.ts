@@ -35,16 +35,22 @@ export function queryReceipts(database: Knex, actor: Actor, filter: ReceiptFilte
   return query;
 }
 
-function selectWithNames(query: Knex.QueryBuilder): Knex.QueryBuilder {
+/** `duplicateOfId` is null when the earlier receipt is one that the actor may not see. */
+function selectWithNames(database: Knex, actor: Actor, query: Knex.QueryBuilder): Knex.QueryBuilder {
+  const visibleOriginalId = database('receipts as originals')
+    .whereRaw('originals.id = receipts.duplicate_of_id')
+    .where(getVisibilityFilter(actor, 'originals'))
+    .select('originals.id');
   return query
     .join('users', 'users.id', 'receipts.userId')
     .leftJoin('projects', 'projects.id', 'receipts.projectId')
-    .select('receipts.*', 'users.name as userName', 'projects.name as projectName');
+    .select('receipts.*', 'users.name as userName', 'projects.name as projectName')
+    .select(visibleOriginalId.as('duplicateOfId'));
 }
 
 /** A retried upload or save of a deleted receipt succeeds with this, so that it leaves the phone's queue. */
 export async function getReceiptIncludingDeleted(database: Knex, actor: Actor, id: string): Promise<Receipt> {
-  const row = await selectWithNames(database('receipts'))
+  const row = await selectWithNames(database, actor, database('receipts'))
     .where({ ...getVisibilityFilter(actor, 'receipts'), 'receipts.id': id })
     .first<ReceiptRow | undefined>();
   if (!row) throw new NotFoundError('Receipt', id);
@@ -68,7 +74,7 @@ export function sumReceipts(database: Knex, actor: Actor, filter: ReceiptFilter)
 
 /** The most recently added come first. */
 export async function listReceipts(database: Knex, actor: Actor, filter: ReceiptListQuery): Promise<ReceiptPage> {
-  const query = selectWithNames(queryReceipts(database, actor, filter));
+  const query = selectWithNames(database, actor, queryReceipts(database, actor, filter));
   const [page, totals] = await Promise.all([
     fetchPage<ReceiptRow>(query, filter, { table: 'receipts', sortKey: 'sequenceNumber' }),
     sumReceipts(database, actor, filter),
