@@ -12,9 +12,12 @@ type FormErrors = Record<string, string>;
 
 declare module 'express-serve-static-core' {
   interface Locals {
-    rejectedForm?: { path: string; values: unknown; errors: FormErrors };
+    rejectedForm?: { path: string; values: Record<string, string>; errors: FormErrors };
   }
 }
+
+/** The submitted values that a page can show again. */
+export const formValuesSchema = z.record(z.string(), z.string()).catch({});
 
 export type PageHandler = (request: Request, response: Response) => void | Promise<void>;
 
@@ -60,7 +63,7 @@ export function handleForm(settings: Settings, showPage: PageHandler, submitForm
     } catch (error) {
       const errors = describeError(error, PAGE_TEXT[getPageLanguage(request)]);
       if (!errors) throw error;
-      response.locals.rejectedForm = { path: request.path, values: request.body, errors };
+      response.locals.rejectedForm = { path: request.path, values: formValuesSchema.parse(request.body), errors };
       await showPage(request, response.status(toApiError(error).status));
     }
   };

@@ -9,14 +9,13 @@ import { declineDocument, openDocument, signDocument } from '../../services/sign
 import { renderDocumentPdf } from '../../services/signatures/documentPdf';
 import { getClientView, getOfficeView, type DocumentView } from '../../services/signatures/documentViews';
 import { getDocument } from '../../services/signatures/signableDocuments';
+import { formValuesSchema } from '../handleForm';
 import { handleClientPageErrors } from './handleClientPageErrors';
 import { isClientVisit, isCompanyVisit } from './isClientVisit';
 import { COMPANY_VISIT_NOTICE, OUTDATED_NOTICE, PREVIEW_NOTICE } from './pageNotices';
 import { renderClientPage, type PageOptions } from './renderClientPage';
 
 type TokenRequest = Request<{ token: string }>;
-
-const formValuesSchema = z.record(z.string(), z.string()).catch({});
 
 function listInvalidFields(error: z.ZodError): string[] {
   return error.issues.map(({ path }) => String(path[0]));
