@@ -1,7 +1,6 @@
 import { changeOrderInputSchema, changeOrderPatchSchema } from '@finish-tally/core/schemas/changeOrder';
 import { idParamsSchema } from '@finish-tally/core/schemas/fields';
 import { pageQuerySchema } from '@finish-tally/core/schemas/page';
-import { sendInputSchema } from '@finish-tally/core/schemas/signature';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
@@ -17,6 +16,7 @@ import {
 import { getChangeOrder, getChangeOrderDocument, listChangeOrders } from '../services/changeOrders/changeOrderQueries';
 import { renderDocumentPdf } from '../services/signatures/documentPdf';
 import { getOfficeView } from '../services/signatures/documentViews';
+import { readSendInput } from './readSendInput';
 import { sendDownload } from './sendDownload';
 
 export function createChangeOrdersRouter(dependencies: Dependencies): Router {
@@ -58,7 +58,7 @@ export function createChangeOrdersRouter(dependencies: Dependencies): Router {
 
   router.post('/change-orders/:id/send', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const input = sendInputSchema.parse(request.body);
+    const input = await readSendInput(database, request);
     response.json(await database.transaction((trx) => sendChangeOrder(trx, getActor(request), id, input)));
   });
 

@@ -3,6 +3,7 @@ import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { getUploadedImage, receiveImage } from '../middleware/imageUpload';
+import { limitUserRequests } from '../middleware/rateLimits';
 import { requireOffice } from '../middleware/roles';
 import { removeLogo, saveLogo } from '../services/companies/companyLogo';
 import { getCompanySettings, updateCompanySettings } from '../services/companies/companySettings';
@@ -10,6 +11,7 @@ import { getCompanySettings, updateCompanySettings } from '../services/companies
 export function createCompanyRouter(dependencies: Dependencies): Router {
   const { database } = dependencies;
   const router = Router();
+  const limitUploads = limitUserRequests(database, 'imageUploadByUser');
 
   router.get('/company', requireOffice, async (request, response) => {
     response.json(await getCompanySettings(database, getActor(request)));
@@ -20,7 +22,7 @@ export function createCompanyRouter(dependencies: Dependencies): Router {
     response.json(await database.transaction((trx) => updateCompanySettings(trx, getActor(request), patch)));
   });
 
-  router.post('/company/logo', requireOffice, receiveImage, async (request, response) => {
+  router.post('/company/logo', requireOffice, limitUploads, receiveImage, async (request, response) => {
     await saveLogo(dependencies, getActor(request), getUploadedImage(request));
     response.json(await getCompanySettings(database, getActor(request)));
   });

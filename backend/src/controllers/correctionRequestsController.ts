@@ -12,6 +12,7 @@ import { requireOffice, requireUser } from '../middleware/roles';
 import { getCorrectionRequest, listCorrectionRequests } from '../services/corrections/correctionQueries';
 import { createCorrectionRequest } from '../services/corrections/createCorrectionRequest';
 import { approveCorrectionRequest, declineCorrectionRequest } from '../services/corrections/decideCorrectionRequest';
+import { readOptionalBody } from './readOptionalBody';
 
 export function createCorrectionRequestsRouter({ database }: Dependencies): Router {
   const router = Router();
@@ -35,13 +36,13 @@ export function createCorrectionRequestsRouter({ database }: Dependencies): Rout
 
   router.post('/correction-requests/:id/approve', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const approval = correctionApprovalSchema.parse(request.body ?? {});
+    const approval = correctionApprovalSchema.parse(readOptionalBody(request));
     response.json(await database.transaction((trx) => approveCorrectionRequest(trx, getActor(request), id, approval)));
   });
 
   router.post('/correction-requests/:id/decline', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const decline = correctionDeclineSchema.parse(request.body ?? {});
+    const decline = correctionDeclineSchema.parse(readOptionalBody(request));
     response.json(await database.transaction((trx) => declineCorrectionRequest(trx, getActor(request), id, decline)));
   });
 

@@ -4,6 +4,7 @@ import { Router } from 'express';
 import { toSinglePage } from '../database/fetchPage';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
+import { limitUserRequests } from '../middleware/rateLimits';
 import { requireOffice } from '../middleware/roles';
 import { exportReport } from '../services/exports/exportReport';
 import { exportGustoHours, listGustoRows } from '../services/exports/gustoExport';
@@ -13,6 +14,7 @@ import { sendDownload } from './sendDownload';
 export function createExportsRouter(dependencies: Dependencies): Router {
   const { database } = dependencies;
   const router = Router();
+  const limitReports = limitUserRequests(database, 'reportByUser');
 
   router.get('/exports/gusto/preview', requireOffice, async (request, response) => {
     response.json(toSinglePage(await listGustoRows(database, getActor(request), periodSchema.parse(request.query))));
@@ -31,7 +33,7 @@ export function createExportsRouter(dependencies: Dependencies): Router {
     sendDownload(response, await exportQuickBooksInvoices(database, getActor(request), period));
   });
 
-  router.get('/exports/:report', requireOffice, async (request, response) => {
+  router.get('/exports/:report', requireOffice, limitReports, async (request, response) => {
     const { report } = reportParamsSchema.parse(request.params);
     const query = reportQuerySchema.parse(request.query);
     sendDownload(response, await exportReport(dependencies, getActor(request), report, query));

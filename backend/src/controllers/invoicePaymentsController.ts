@@ -5,13 +5,14 @@ import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { requireOffice } from '../middleware/roles';
 import { deletePayment, recordPayment } from '../services/invoices/invoicePayments';
+import { readOptionalBody } from './readOptionalBody';
 
 export function createInvoicePaymentsRouter({ database }: Dependencies): Router {
   const router = Router();
 
   router.post('/invoices/:id/payments', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const input = invoicePaymentInputSchema.parse(request.body ?? {});
+    const input = invoicePaymentInputSchema.parse(readOptionalBody(request));
     response.status(201).json(await database.transaction((trx) => recordPayment(trx, getActor(request), id, input)));
   });
 

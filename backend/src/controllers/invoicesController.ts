@@ -1,6 +1,6 @@
 import { idParamsSchema } from '@finish-tally/core/schemas/fields';
 import { invoiceListQuerySchema } from '@finish-tally/core/schemas/invoice';
-import { invoiceInputSchema, invoiceSendSchema } from '@finish-tally/core/schemas/invoiceInput';
+import { invoiceInputSchema } from '@finish-tally/core/schemas/invoiceInput';
 import { projectBillingQuerySchema, unbilledWorkQuerySchema } from '@finish-tally/core/schemas/projectBilling';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
@@ -14,6 +14,7 @@ import { markInvoiceReviewed, sendInvoice, voidInvoice } from '../services/invoi
 import { getProjectBilling } from '../services/invoices/projectBilling';
 import { renderInvoicePdf } from '../services/invoices/renderInvoicePdf';
 import { getUnbilledWork } from '../services/invoices/unbilledWork';
+import { readSendInput } from './readSendInput';
 import { sendDownload } from './sendDownload';
 
 export function createInvoicesRouter(dependencies: Dependencies): Router {
@@ -70,7 +71,7 @@ export function createInvoicesRouter(dependencies: Dependencies): Router {
 
   router.post('/invoices/:id/send', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const { email } = invoiceSendSchema.parse(request.body);
+    const { email } = await readSendInput(database, request);
     response.json(await database.transaction((trx) => sendInvoice(trx, getActor(request), id, email)));
   });
 

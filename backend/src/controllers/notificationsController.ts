@@ -10,6 +10,7 @@ import {
   markNotificationsDelivered,
   markNotificationsRead,
 } from '../services/notifications/notificationInbox';
+import { readOptionalBody } from './readOptionalBody';
 
 export function createNotificationsRouter({ database }: Dependencies): Router {
   const router = Router();
@@ -29,7 +30,7 @@ export function createNotificationsRouter({ database }: Dependencies): Router {
   });
 
   router.post('/notifications/read', requireUser, async (request, response) => {
-    await markNotificationsRead(database, getActor(request), notificationFilterSchema.parse(request.body));
+    await markNotificationsRead(database, getActor(request), notificationFilterSchema.parse(readOptionalBody(request)));
     response.status(204).end();
   });
 

@@ -22,6 +22,7 @@ import {
 } from '../services/payApplications/payApplicationQueries';
 import { issuePayApplication, voidPayApplication } from '../services/payApplications/payApplicationTransitions';
 import { getScheduleOfValues, saveScheduleOfValues } from '../services/payApplications/scheduleOfValues';
+import { readOptionalBody } from './readOptionalBody';
 import { sendDownload } from './sendDownload';
 
 export function createPayApplicationsRouter(dependencies: Dependencies): Router {
@@ -86,7 +87,7 @@ export function createPayApplicationsRouter(dependencies: Dependencies): Router 
 
   router.post('/pay-applications/:id/issue', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const terms = payApplicationIssueSchema.parse(request.body ?? {});
+    const terms = payApplicationIssueSchema.parse(readOptionalBody(request));
     response.json(await database.transaction((trx) => issuePayApplication(trx, getActor(request), id, terms)));
   });
 

@@ -1,6 +1,5 @@
 import { idParamsSchema } from '@finish-tally/core/schemas/fields';
 import { proposalInputSchema, proposalListQuerySchema, proposalPatchSchema } from '@finish-tally/core/schemas/proposal';
-import { sendInputSchema } from '@finish-tally/core/schemas/signature';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
@@ -15,6 +14,7 @@ import {
 import { getProposal, getProposalDocument, listProposals } from '../services/proposals/proposalQueries';
 import { renderDocumentPdf } from '../services/signatures/documentPdf';
 import { getOfficeView } from '../services/signatures/documentViews';
+import { readSendInput } from './readSendInput';
 import { sendDownload } from './sendDownload';
 
 export function createProposalsRouter(dependencies: Dependencies): Router {
@@ -50,7 +50,7 @@ export function createProposalsRouter(dependencies: Dependencies): Router {
 
   router.post('/proposals/:id/send', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    const input = sendInputSchema.parse(request.body);
+    const input = await readSendInput(database, request);
     response.json(await database.transaction((trx) => sendProposal(trx, getActor(request), id, input)));
   });
 

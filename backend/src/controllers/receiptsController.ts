@@ -10,6 +10,7 @@ import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { getUploadedImage, receiveImage } from '../middleware/imageUpload';
+import { limitUserRequests } from '../middleware/rateLimits';
 import { requireOffice, requireUser } from '../middleware/roles';
 import { deleteReceipt, updateReceipt } from '../services/receipts/receiptEdits';
 import { getReceipt, listReceipts } from '../services/receipts/receiptQueries';
@@ -20,12 +21,13 @@ import { uploadReceiptImage } from '../services/receipts/uploadReceiptImage';
 export function createReceiptsRouter(dependencies: Dependencies): Router {
   const { database } = dependencies;
   const router = Router();
+  const limitUploads = limitUserRequests(database, 'imageUploadByUser');
 
   router.get('/receipts', requireUser, async (request, response) => {
     response.json(await listReceipts(database, getActor(request), receiptListQuerySchema.parse(request.query)));
   });
 
-  router.post('/receipts/upload', requireUser, receiveImage, async (request, response) => {
+  router.post('/receipts/upload', requireUser, limitUploads, receiveImage, async (request, response) => {
     const image = getUploadedImage(request);
     const capture = receiptCaptureSchema.parse(request.body);
     response.status(201).json(await uploadReceiptImage(dependencies, getActor(request), capture, image));

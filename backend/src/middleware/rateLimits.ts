@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
 import { isIPv6 } from 'node:net';
-import type { Request } from 'express';
+import type { Request, RequestHandler } from 'express';
 import ipaddr from 'ipaddr.js';
 import type { Knex } from 'knex';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../errors';
+import { getActor } from './authentication';
 
 // A whole crew can share one address, so the limits for an address are far above those for an account.
 const RATE_LIMITS = {
@@ -15,6 +16,9 @@ const RATE_LIMITS = {
   passwordResetByAddress: { points: 60, duration: 60 * 60 },
   passwordResetByEmail: { points: 5, duration: 60 * 60 },
   accountMailByUser: { points: 20, duration: 60 * 60 },
+  documentMailByCompany: { points: 100, duration: 60 * 60 },
+  imageUploadByUser: { points: 300, duration: 15 * 60 },
+  reportByUser: { points: 300, duration: 15 * 60 },
   archiveByCompany: { points: 10, duration: 60 * 60 },
   publicDocumentByAddress: { points: 300, duration: 15 * 60 },
 };
@@ -49,6 +53,13 @@ export async function consumeRateLimit(database: Knex, name: RateLimitName, key 
     const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
     throw new ApiError(429, 'rate_limited', `Rate limit ${name} is exceeded`, { retryAfterSeconds });
   }
+}
+
+export function limitUserRequests(database: Knex, name: RateLimitName): RequestHandler {
+  return async (request, _response, next) => {
+    await consumeRateLimit(database, name, getActor(request).userId);
+    next();
+  };
 }
 
 function getEmailAndAddressKey(request: Request, email: string): string {

@@ -40,6 +40,11 @@ export class ConnectionRegistry {
     });
   }
 
+  countConnections({ companyId, userId }: Actor): number {
+    const connections = [...(this.connectionsByCompany.get(companyId) ?? [])];
+    return connections.filter((connection) => connection.userId === userId).length;
+  }
+
   deliverEvent(event: CompanyEvent): void {
     this.connectionsByCompany.get(event.companyId)?.forEach((connection) => deliverToConnection(connection, event));
   }

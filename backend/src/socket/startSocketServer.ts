@@ -9,6 +9,11 @@ import { listenForCompanyEvents } from './companyEvents';
 import { ConnectionRegistry } from './ConnectionRegistry';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
+const MAX_SOCKETS_PER_USER = 50;
+
+function refuseUpgrade(stream: Duplex, status: string): void {
+  stream.end(`HTTP/1.1 ${status}\r\nConnection: close\r\n\r\n`, () => stream.destroy());
+}
 
 /** A browser cannot set headers on a WebSocket, so the token travels as the second subprotocol. */
 function readToken(request: IncomingMessage, publicUrl: string): string | undefined {
@@ -48,10 +53,8 @@ export async function startSocketServer(
   async function upgradeConnection(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
     const token = readToken(request, settings.publicUrl);
     const actor = token ? await findActorByToken(database, token, getNow()) : null;
-    if (!actor || actor.deactivatedAt) {
-      stream.end('HTTP/1.1 401 Unauthorized\r\nConnection: close\r\n\r\n', () => stream.destroy());
-      return;
-    }
+    if (!actor || actor.deactivatedAt) return refuseUpgrade(stream, '401 Unauthorized');
+    if (registry.countConnections(actor) >= MAX_SOCKETS_PER_USER) return refuseUpgrade(stream, '429 Too Many Requests');
     socketServer.handleUpgrade(request, stream, head, (socket) => {
       socket.on('error', (error) => logger.debug({ err: error }, 'WebSocket failed'));
       registry.addConnection(actor, socket);

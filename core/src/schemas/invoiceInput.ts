@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../formatting';
-import { centsSchema, dateSchema, describeRule, emailSchema, idSchema, noteSchema, percentageSchema } from './fields';
+import { centsSchema, dateSchema, describeRule, idSchema, noteSchema, percentageSchema } from './fields';
 
 export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 const MAX_SELECTED_ITEM_COUNT = 2000;
@@ -47,9 +47,6 @@ export const invoiceInputSchema = z
     describeRule('due_before_issue', 'dueDate must not be before issueDate', ['dueDate']),
   );
 export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
-
-/** Without `email`, the invoice is only marked as sent, for delivery through the share sheet. */
-export const invoiceSendSchema = z.object({ email: emailSchema.optional() }).default({});
 
 /** `amountCents` defaults to the balance, and `date` to today. */
 export const invoicePaymentInputSchema = z

@@ -35,8 +35,8 @@ export const signableSchema = signableSummarySchema.extend({
 });
 export type Signable = z.infer<typeof signableSchema>;
 
-/** Without `email`, sending only makes the public link. */
-export const sendInputSchema = z.object({ email: emailSchema.optional() }).default({});
+/** Without `email`, the document is only marked as sent, for delivery through the share sheet. */
+export const sendInputSchema = z.object({ email: emailSchema.optional() });
 export type SendInput = z.infer<typeof sendInputSchema>;
 
 export const signatureInputSchema = z.object({

@@ -4,17 +4,14 @@ import {
   invoiceSchema,
   invoiceTermsSchema,
 } from '@finish-tally/core/schemas/invoice';
-import {
-  invoiceInputSchema,
-  invoicePaymentInputSchema,
-  invoiceSendSchema,
-} from '@finish-tally/core/schemas/invoiceInput';
+import { invoiceInputSchema, invoicePaymentInputSchema } from '@finish-tally/core/schemas/invoiceInput';
 import {
   projectBillingQuerySchema,
   projectBillingSchema,
   unbilledWorkQuerySchema,
   unbilledWorkSchema,
 } from '@finish-tally/core/schemas/projectBilling';
+import { sendInputSchema } from '@finish-tally/core/schemas/signature';
 import { OFFICE_ROLES } from '@finish-tally/core/schemas/user';
 import type { ApiRoute } from '../ApiRoute';
 
@@ -75,7 +72,7 @@ export const INVOICE_ROUTES: ApiRoute[] = [
     path: '/invoices/:id/send',
     summary: 'Mark an invoice sent and optionally email it',
     roles: OFFICE_ROLES,
-    body: invoiceSendSchema,
+    body: sendInputSchema,
     response: invoiceSchema,
   },
   {

@@ -27,7 +27,7 @@ export async function getChangeOrder(database: Knex, actor: Actor, id: string): 
   const changeOrder = await getChangeOrderDocument(database, actor, id);
   const contractAtApprovalCents = changeOrder.locked ? changeOrder.snapshot?.contractBeforeCents : null;
   return {
-    ...omit(changeOrder, ['kind', 'companyId', 'snapshot']),
+    ...omit(changeOrder, ['kind', 'companyId', 'snapshot', 'approvedByUserId']),
     ...(await getRelatedFields(database, changeOrder)),
     contractBeforeCents: contractAtApprovalCents ?? (await getContractValueCents(database, changeOrder)),
   };

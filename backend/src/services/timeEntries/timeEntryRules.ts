@@ -1,5 +1,5 @@
 import { toEpochMs } from '@finish-tally/core/calendar';
-import { MAX_CLOCK_SKEW_MS, MAX_TYPED_ENTRY_MS } from '@finish-tally/core/clockLimits';
+import { MAX_CLOCK_SKEW_MS, MAX_TYPED_ENTRY_MS, MAX_UPLOAD_AGE_MS } from '@finish-tally/core/clockLimits';
 import { getPaidInterval } from '@finish-tally/core/pricing/workSegments';
 import type { ClockEntry } from '@finish-tally/core/schemas/timeEntry';
 import type { Knex } from 'knex';
@@ -33,6 +33,10 @@ export function assertTypedTimesValid(
       'entry_too_long',
       `clockOut (${lastInstant}) is more than 24 hours after clockIn (${clockIn})`,
     );
+  }
+  // Each live figure prices an open entry from its start, so its age bounds the cost of those requests.
+  if (clockOut === null && now.getTime() - toEpochMs(clockIn) > MAX_UPLOAD_AGE_MS) {
+    throw new ValidationError('entry_too_long', `clockIn (${clockIn}) of an open entry is more than 7 days old`);
   }
   if (isInFuture(lastInstant, now)) {
     throw new ValidationError('time_in_future', `${lastInstant} is after the server time (${now.toISOString()})`);
