@@ -4,8 +4,15 @@ import type { Invoice, InvoiceSummary } from '../schemas/invoice';
 
 export type InvoiceAmounts = Pick<Invoice, 'subtotalCents' | 'retainagePct' | 'retainageHeldCents'>;
 
-export function withholdRetainage(subtotalCents: number, retainagePct: number): InvoiceAmounts {
-  return { subtotalCents, retainagePct, retainageHeldCents: applyPercentage(subtotalCents, retainagePct) };
+/** A credit reverses retainage, but no more than the `projectHeldCents` that the project still holds. */
+export function withholdRetainage(
+  subtotalCents: number,
+  retainagePct: number,
+  projectHeldCents: number,
+): InvoiceAmounts {
+  const retainageHeldCents = applyPercentage(subtotalCents, retainagePct);
+  if (projectHeldCents + retainageHeldCents < 0) return { ...releaseRetainage(projectHeldCents), subtotalCents };
+  return { subtotalCents, retainagePct, retainageHeldCents };
 }
 
 /** A release bills no new work, so it has no subtotal to count toward the draw cap. */

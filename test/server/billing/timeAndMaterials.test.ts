@@ -55,6 +55,23 @@ describe('pricing', () => {
   });
 });
 
+describe('a $115 credit on a project that held $20 of retainage at 10%', () => {
+  it.each([
+    { releasedCents: 100, totalCents: -10_350 },
+    { releasedCents: 1500, totalCents: -11_000 },
+    { releasedCents: 2000, totalCents: -11_500 },
+  ])('totals $totalCents cents after a release of $releasedCents', async ({ releasedCents, totalCents }) => {
+    await company.owner.patch(`/projects/${company.project.id}`, { retainagePct: 10 });
+    await addEntry(company, '2027-01-04 08:00', '10:00');
+    await createSentInvoice(company, { type: 'tm' });
+    await createSentInvoice(company, { type: 'retainage', amountCents: releasedCents });
+
+    await addMaterialCost(company, -10_000);
+
+    expect(await billWork()).toMatchObject({ totalCents });
+  });
+});
+
 describe('selection', () => {
   it('ends with the chosen date in the company’s zone', async () => {
     await addEntry(company, '2027-01-04 22:00', '23:00');

@@ -50,7 +50,8 @@ function priceDraw(input: DrawInput, { project, billing, language }: PricingCont
 
   const contractPct = input.contractPct ?? null;
   const line = buildDrawLine({ amountCents, contractPct, contractValueCents: billing.contractValueCents }, language);
-  return { ...withholdRetainage(amountCents, project.retainagePct), lines: [line], contractPct, throughDate: null };
+  const amounts = withholdRetainage(amountCents, project.retainagePct, billing.retainageHeldCents);
+  return { ...amounts, lines: [line], contractPct, throughDate: null };
 }
 
 function priceRetainageRelease(amountCents: number, { retainageHeldCents }: ProjectBilling): PricedInvoice {
@@ -82,12 +83,13 @@ async function priceTimeAndMaterials(
   trx: Knex.Transaction,
   actor: Actor,
   { throughDate = getToday(actor), itemIds }: TimeAndMaterialsInput,
-  { invoiceId, project, language }: PricingContext,
+  { invoiceId, project, billing, language }: PricingContext,
 ): Promise<PricedInvoice> {
   const unbilledWork = await getUnbilledWork(trx, actor, project.id, { throughDate, excludedInvoiceId: invoiceId });
   const items = selectBillableItems(unbilledWork, itemIds);
   const lines = buildTimeAndMaterialsLines(items, project.markupPct, language);
-  return { ...withholdRetainage(sumLines(lines), project.retainagePct), lines, contractPct: null, throughDate, items };
+  const amounts = withholdRetainage(sumLines(lines), project.retainagePct, billing.retainageHeldCents);
+  return { ...amounts, lines, contractPct: null, throughDate, items };
 }
 
 /** Applies the rules of the input's type. The project must be locked. */

@@ -48,8 +48,8 @@ export function InvoiceForm({ title, project, billing, draftId, initialValues }:
   const drawCents = calculateDrawCents(getDrawSize(values), billing);
   const workCents = sumLines(buildTimeAndMaterialsLines(work.selectedItems, project.markupPct, values.language));
   const amountsByType = {
-    draw: withholdRetainage(drawCents, project.retainagePct),
-    tm: withholdRetainage(workCents, project.retainagePct),
+    draw: withholdRetainage(drawCents, project.retainagePct, billing.retainageHeldCents),
+    tm: withholdRetainage(workCents, project.retainagePct, billing.retainageHeldCents),
     retainage: releaseRetainage(Number.isNaN(values.amountCents) ? 0 : values.amountCents),
   };
   const types: InvoiceInput['type'][] = billing.retainageHeldCents > 0 ? ['draw', 'tm', 'retainage'] : ['draw', 'tm'];
