@@ -19,6 +19,12 @@ describe('before the first pay statement', () => {
     expect((await getProject()).laborCostCents).toBe(22_000);
   });
 
+  it('a new time zone moves the end of the trial to its own midnight', async () => {
+    await owner.patch('/company', { timeZone: 'America/New_York' });
+
+    expect((await owner.get('/me')).company.trialEndsAt).toBe('2027-02-08T05:00:00.000Z');
+  });
+
   it('a new time zone splits past hours at its own midnight', async () => {
     // In Guam the ten hours run from 23:00 to 09:00, so only the second day has an hour past eight.
     await owner.patch('/company', { overtimeRule: 'california', timeZone: 'Pacific/Guam' });

@@ -11,6 +11,7 @@ import { ConflictError } from '../../errors';
 import type { CompanyRow } from '../../models/company';
 import { getToday, type Actor } from '../auth/Actor';
 import { repriceLaborFromDate } from '../laborCosts/repriceLabor';
+import { getLastTrialDate, getTrialEnd } from '../plans/trial';
 import { getCompanyRow, lockCompany } from './companies';
 
 const CALENDAR_FIELDS = ['timeZone', 'weekStart'] as const;
@@ -71,9 +72,11 @@ export async function updateCompanySettings(
   const company = await lockCompany(trx, actor.companyId);
   const isChanged = (field: keyof CompanyPatch): boolean =>
     patch[field] !== undefined && patch[field] !== company[field];
+  // The trial keeps its last date, and ends at midnight in the new zone.
+  const trialEndsAt = patch.timeZone ? getTrialEnd(getLastTrialDate(company), patch.timeZone) : company.trialEndsAt;
   await trx('companies')
     .where({ id: company.id })
-    .update({ name: company.name, ...patch });
+    .update({ ...patch, trialEndsAt });
 
   const changesCalendar = CALENDAR_FIELDS.some(isChanged);
   if (changesCalendar || OVERTIME_FIELDS.some(isChanged))
