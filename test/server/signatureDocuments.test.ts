@@ -89,6 +89,14 @@ describe('mail', () => {
     expect((await waitForMail(server, company.client.email)).text).toContain('$8,400.00');
   });
 
+  it('is canceled when its proposal is withdrawn before delivery', async () => {
+    const proposal = await createProposal(company);
+    outages.smtp = true;
+    await owner.post(`/proposals/${proposal.id}/send`, { email: company.client.email });
+
+    expect((await owner.post(`/proposals/${proposal.id}/withdraw`)).mailDeliveries).toEqual([]);
+  });
+
   it('keeps the signature when the PDF fails, and retries the copy', async () => {
     outages.pdf = true;
     const proposal = await createSignedProposal(company);

@@ -4,7 +4,7 @@ import { ConflictError } from '../../errors';
 import type { InvoiceRow } from '../../models/invoice';
 import type { ProjectRow } from '../../models/project';
 import type { Actor } from '../auth/Actor';
-import { enqueueDocumentMail } from '../mail/mailDeliveries';
+import { cancelDocumentMail, enqueueDocumentMail } from '../mail/mailDeliveries';
 import { withdrawInvoice } from './invoiceDrafts';
 import { getInvoice } from './invoiceQueries';
 import { assertNotVoid, getCurrentParties, lockInvoice } from './invoiceRows';
@@ -41,10 +41,10 @@ export async function sendInvoice(trx: Knex.Transaction, actor: Actor, id: strin
   return getInvoice(trx, actor, id);
 }
 
-/** The constraint invoice_has_payments refuses this while payments are recorded. Undelivered emails are cancelled. */
+/** The constraint invoice_has_payments refuses this while payments are recorded. */
 export async function markInvoiceVoid(trx: Knex.Transaction, { companyId, now }: Actor, id: string): Promise<void> {
   await trx('invoices').where({ id }).update({ voidedAt: now.toISOString() });
-  await trx('mailDeliveries').where({ companyId, documentId: id }).whereNot({ status: 'sent' }).delete();
+  await cancelDocumentMail(trx, companyId, id);
 }
 
 export async function voidInvoice(trx: Knex.Transaction, actor: Actor, id: string): Promise<Invoice> {

@@ -27,6 +27,11 @@ export async function enqueueDocumentMail(
   await enqueueJob(trx, taskName, { id });
 }
 
+/** Ends the retries of the document's undelivered emails. */
+export async function cancelDocumentMail(trx: Knex.Transaction, companyId: string, documentId: string): Promise<void> {
+  await trx('mailDeliveries').where({ companyId, documentId }).whereNot({ status: 'sent' }).delete();
+}
+
 /** Newest first. */
 export function listMailDeliveries(database: Knex, companyId: string, documentId: string): Promise<MailDelivery[]> {
   return database('mailDeliveries')

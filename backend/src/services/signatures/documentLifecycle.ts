@@ -2,6 +2,7 @@ import type { SendInput } from '@finish-tally/core/schemas/signature';
 import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
 import { generateToken } from '../auth/tokens';
+import { cancelDocumentMail } from '../mail/mailDeliveries';
 import { assertNoContractConflict } from './contractRules';
 import { isExpired } from './documentViews';
 import { isAwaitingSignature, queryDocumentRow, type SignableDocument } from './signableDocuments';
@@ -51,6 +52,7 @@ export async function withdrawDocument(trx: Knex.Transaction, document: Signable
   assertUnlocked(document);
   if (!document.sentAt) throw new ConflictError('document_not_sent', `Document ${document.id} is a draft`);
   await queryDocumentRow(trx, document).update({ withdrawnAt: document.withdrawnAt ?? now.toISOString() });
+  await cancelDocumentMail(trx, document.companyId, document.id);
 }
 
 export async function deleteDraft(trx: Knex.Transaction, document: SignableDocument): Promise<void> {
