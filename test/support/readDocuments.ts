@@ -8,6 +8,10 @@ export async function readPdfPages(buffer: Buffer): Promise<string[]> {
   return text;
 }
 
+export function hasPdfImage(buffer: Buffer): boolean {
+  return buffer.includes('/Subtype /Image');
+}
+
 /** Returns the sheets in order. A date cell is a Date at midnight UTC, and an empty cell is null. */
 export async function readWorkbook(buffer: Buffer): Promise<{ name: string; rows: SheetData }[]> {
   const sheets = await readExcelFile(buffer);

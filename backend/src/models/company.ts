@@ -19,6 +19,13 @@ declare module 'knex/types/tables' {
   }
 }
 
+/** The part of a company that a document prints, and that a sent or issued one keeps a copy of. */
+export type Branding = Pick<CompanyRow, 'name' | 'address' | 'phone' | 'licenseNumber' | 'logoKey'>;
+
+export function toBranding({ name, address, phone, licenseNumber, logoKey }: CompanyRow): Branding {
+  return { name, address, phone, licenseNumber, logoKey };
+}
+
 /** A trial lapses by the clock alone, so its stored status can still be `trial`. */
 export function getPlanStatus(company: Pick<CompanyRow, 'planStatus' | 'trialEndsAt'>, now: Date): PlanStatus {
   return company.planStatus === 'trial' && now.toISOString() >= company.trialEndsAt ? 'lapsed' : company.planStatus;

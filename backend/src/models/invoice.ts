@@ -1,10 +1,10 @@
 import type { Invoice, InvoicePayment } from '@finish-tally/core/schemas/invoice';
 import type { Knex } from 'knex';
-import type { Letterhead } from '../documents/pdf/pdfTypes';
+import type { Branding } from './company';
 
 /** The names and addresses that a billing document prints. */
 export interface BillingParties {
-  company: Omit<Letterhead, 'logo'>;
+  company: Branding;
   project: { name: string; address: string | null };
   client: { name: string; address: string | null; email: string | null } | null;
 }

@@ -1,9 +1,9 @@
 import type { LocalDate } from '@finish-tally/core/calendar';
 import type { ProposalLine } from '@finish-tally/core/schemas/proposal';
 import type { Signable } from '@finish-tally/core/schemas/signature';
-import type { CompanyRow } from './company';
+import type { Branding, CompanyRow } from './company';
 
-export type DocumentKind = 'proposal' | 'change_order';
+type DocumentKind = 'proposal' | 'change_order';
 
 interface Party {
   name: string;
@@ -15,7 +15,7 @@ export interface DocumentSnapshot {
   kind: DocumentKind;
   number: number;
   date: LocalDate;
-  company: Pick<CompanyRow, 'name' | 'address' | 'phone' | 'licenseNumber' | 'logoKey' | 'timeZone'>;
+  company: Branding & Pick<CompanyRow, 'timeZone'>;
   client: Party | null;
   project: Party;
   lines: ProposalLine[];

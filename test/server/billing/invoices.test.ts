@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createContract, createInvoice, createSentInvoice } from '../../support/billingFixtures';
 import { generateEmail } from '../../support/fixtures';
-import { readPdfPages } from '../../support/readDocuments';
+import { hasPdfImage, readPdfPages } from '../../support/readDocuments';
 import { setUpTestServer, waitForMail } from '../../support/setUpTestServer';
+import { uploadLogo } from '../../support/uploadLogo';
 
 const server = await setUpTestServer();
 let contract, owner, invoicePath;
@@ -16,6 +17,11 @@ beforeEach(async () => {
 
 const recordPayment = (input = {}) => owner.post(`${invoicePath}/payments`, input);
 const readPdfText = async (path: string) => (await readPdfPages(await owner.download(`${path}/pdf`))).join('\n');
+
+async function assignNewClient(name: string) {
+  const { id: clientId } = await owner.post('/clients', { name });
+  await owner.patch(`/projects/${contract.project.id}`, { clientId });
+}
 
 describe('a sent invoice', () => {
   it('cannot be edited', async () => {
@@ -36,6 +42,24 @@ describe('a sent invoice', () => {
   it('prints the project’s name as it was when sent', async () => {
     await owner.patch(`/projects/${contract.project.id}`, { name: 'Renamed' });
     expect(await readPdfText(invoicePath)).toContain('Maple St. repaint');
+  });
+
+  it('prints the logo with which it was sent', async () => {
+    await uploadLogo(owner);
+    const { id } = await createSentInvoice(contract, { amountCents: 100 });
+
+    await owner.delete('/company/logo');
+
+    expect(hasPdfImage(await owner.download(`/invoices/${id}/pdf`))).toBe(true);
+  });
+
+  it('stays listed under its client when the project gets another', async () => {
+    await assignNewClient('Harper family');
+    await createSentInvoice(contract, { amountCents: 100 });
+
+    await assignNewClient('Oakline Builders');
+
+    expect((await owner.get('/invoices')).items[0].clientName).toBe('Harper family');
   });
 
   it('is emailed with its PDF, due date and payment instructions', async () => {

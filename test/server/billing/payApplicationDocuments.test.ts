@@ -2,8 +2,9 @@ import { beforeAll, expect, it } from 'vitest';
 import { createContract, createIssuedApplication, saveSchedule } from '../../support/billingFixtures';
 import { generateEmail } from '../../support/fixtures';
 import { createApprovedChangeOrder } from '../../support/proposalFixtures';
-import { readPdfPages, readWorkbook } from '../../support/readDocuments';
+import { hasPdfImage, readPdfPages, readWorkbook } from '../../support/readDocuments';
 import { setUpTestServer, waitForMail } from '../../support/setUpTestServer';
+import { uploadLogo } from '../../support/uploadLogo';
 
 const server = await setUpTestServer();
 let owner, application, pages;
@@ -27,6 +28,16 @@ it.each([
 
 it('prints a change order as a row of the continuation sheet', () => {
   expect(pages[1]).toContain('CO 1 Omit closets -$300.00 $0.00 -$300.00 $0.00 -$300.00 100% $0.00 -$30.00');
+});
+
+it('does not print a logo that was added after it was issued', async () => {
+  const contract = await createContract(server);
+  await saveSchedule(contract);
+  const { id } = await createIssuedApplication(contract, [100]);
+
+  await uploadLogo(contract.owner);
+
+  expect(hasPdfImage(await contract.owner.download(`/pay-applications/${id}/pdf`))).toBe(false);
 });
 
 it('writes amounts to Excel as numbers', async () => {

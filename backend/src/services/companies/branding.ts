@@ -2,16 +2,19 @@ import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies';
 import type { Letterhead } from '../../documents/pdf/pdfTypes';
 import { NotFoundError } from '../../errors';
+import type { Branding } from '../../models/company';
 import type { MailBrand } from '../mail/renderMail';
 import { getCompanyRow } from './companies';
 
 type BrandingDependencies = Pick<Dependencies, 'database' | 'mediaStorage'>;
 
+/** Without `snapshot`, the letterhead is the company's current one. */
 export async function getLetterhead(
   { database, mediaStorage }: BrandingDependencies,
   companyId: string,
+  snapshot?: Branding,
 ): Promise<Letterhead> {
-  const { name, logoKey, address, phone, licenseNumber } = await getCompanyRow(database, companyId);
+  const { name, logoKey, address, phone, licenseNumber } = snapshot ?? (await getCompanyRow(database, companyId));
   return {
     name,
     address,

@@ -50,16 +50,15 @@ function buildTotals(invoice: InvoiceRow, labels: InvoiceLabels): Figure[] {
 
 export function buildInvoiceDocument(
   invoice: InvoiceRow,
-  parties: BillingParties,
-  logo: Letterhead['logo'],
+  { client, project }: BillingParties,
+  letterhead: Letterhead,
 ): PdfDocument {
   const { language, status } = invoice;
-  const { company, client, project } = parties;
   const labels = INVOICE_LABELS[language];
   const isPayable = invoice.totalCents > 0;
   return {
     language,
-    letterhead: { ...company, logo },
+    letterhead,
     title: getInvoiceTitle(invoice),
     details: compact([
       { label: labels.date, value: formatDate(invoice.issueDate, language, 'document') },

@@ -25,7 +25,7 @@ function queryInvoices(database: Knex, companyId: string): Knex.QueryBuilder {
     .select(
       'invoices.*',
       'projects.name as projectName',
-      'clients.name as clientName',
+      database.raw("coalesce(parties -> 'client' ->> 'name', clients.name) as client_name"),
       database.raw('exists (select from billed_items where invoice_id = invoices.id and is_changed) as needs_review'),
     );
 }

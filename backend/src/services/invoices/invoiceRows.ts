@@ -4,7 +4,7 @@ import { DEFAULT_PAYMENT_TERM_DAYS, type InvoiceTermsInput } from '@finish-tally
 import { pick } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { ConflictError, NotFoundError } from '../../errors';
-import type { CompanyRow } from '../../models/company';
+import { toBranding, type CompanyRow } from '../../models/company';
 import type { BillingParties, InvoiceRow } from '../../models/invoice';
 import type { ProjectRow } from '../../models/project';
 import { getToday, type Actor } from '../auth/Actor';
@@ -58,9 +58,5 @@ export async function getCurrentParties(database: Knex, companyId: string, proje
   const company = await getCompanyRow(database, companyId);
   const { name, address, clientId } = await getProjectRow(database, companyId, projectId);
   const client = await database('clients').where('id', clientId).first('name', 'address', 'email');
-  return {
-    company: pick(company, ['name', 'address', 'phone', 'licenseNumber']),
-    project: { name, address },
-    client: client ?? null,
-  };
+  return { company: toBranding(company), project: { name, address }, client: client ?? null };
 }

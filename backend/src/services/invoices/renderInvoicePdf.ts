@@ -9,9 +9,9 @@ export async function renderInvoicePdf(dependencies: Dependencies, companyId: st
   const { database, documentRenderer } = dependencies;
   const invoice = await getInvoiceRow(database, companyId, id);
   const parties = invoice.parties ?? (await getCurrentParties(database, companyId, invoice.projectId));
-  const { logo } = await getLetterhead(dependencies, companyId);
+  const letterhead = await getLetterhead(dependencies, companyId, parties.company);
   return {
     fileName: `${INVOICE_LABELS[invoice.language].invoice} ${invoice.number} - ${parties.company.name}.pdf`,
-    content: await documentRenderer.renderPdf(buildInvoiceDocument(invoice, parties, logo)),
+    content: await documentRenderer.renderPdf(buildInvoiceDocument(invoice, parties, letterhead)),
   };
 }

@@ -63,13 +63,13 @@ function buildSummaryBlock(application: PayApplication): TotalsBlock {
   return { type: 'totals', heading: 'Summary', items };
 }
 
-export function buildPayApplicationDocument(application: PrintedApplication, logo: Letterhead['logo']): PdfDocument {
-  const { company, client, project } = application.parties;
+export function buildPayApplicationDocument(application: PrintedApplication, letterhead: Letterhead): PdfDocument {
+  const { client, project } = application.parties;
   const sheetHeading = `Continuation sheet: ${project.name}, through ${formatDate(application.periodEnd, 'en', 'document')}`;
   return {
     language: 'en',
     orientation: 'landscape',
-    letterhead: { ...company, logo },
+    letterhead,
     title: `Pay application #${application.number}`,
     details: listDetails(application),
     watermark: getWatermark(application),

@@ -10,7 +10,7 @@ import {
 } from './payApplicationDocuments';
 import { getPayApplication } from './payApplicationQueries';
 
-/** An issued application prints the names and addresses of its invoice's snapshot. */
+/** An issued application prints the logo, names and addresses of its invoice's snapshot. */
 async function getPrintedApplication(database: Knex, companyId: string, id: string): Promise<PrintedApplication> {
   const application = await getPayApplication(database, companyId, id);
   const invoice = application.invoiceId ? await getInvoiceRow(database, companyId, application.invoiceId) : null;
@@ -28,10 +28,10 @@ export async function renderPayApplicationPdf(
   id: string,
 ): Promise<Download> {
   const application = await getPrintedApplication(dependencies.database, companyId, id);
-  const { logo } = await getLetterhead(dependencies, companyId);
+  const letterhead = await getLetterhead(dependencies, companyId, application.parties.company);
   return {
     fileName: getFileName(application, 'pdf'),
-    content: await dependencies.documentRenderer.renderPdf(buildPayApplicationDocument(application, logo)),
+    content: await dependencies.documentRenderer.renderPdf(buildPayApplicationDocument(application, letterhead)),
   };
 }
 

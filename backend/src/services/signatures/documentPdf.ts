@@ -3,8 +3,9 @@ import { calculateLineCents } from '@finish-tally/core/proposalTotals';
 import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies';
 import type { Download } from '../../documents/Download';
-import type { PdfBlock, PdfDocument } from '../../documents/pdf/pdfTypes';
+import type { Letterhead, PdfBlock, PdfDocument } from '../../documents/pdf/pdfTypes';
 import type { DocumentSnapshot } from '../../models/signable';
+import { getLetterhead } from '../companies/branding';
 import { describeApproval, formatEventTime, getDocumentTitle, KIND_TEXTS, listTotals } from './documentText';
 import type { DocumentState, DocumentView } from './documentViews';
 
@@ -57,16 +58,16 @@ function buildSignatureBlocks(view: DocumentView): PdfBlock[] {
   ];
 }
 
-function buildPdfDocument(view: DocumentView, logo: Buffer | null): PdfDocument {
+function buildPdfDocument(view: DocumentView, letterhead: Letterhead): PdfDocument {
   const { snapshot, state } = view;
-  const { company, client, project, date, validUntil } = snapshot;
+  const { client, project, date, validUntil } = snapshot;
   const parties = compact([
     client && { label: 'Prepared for', name: client.name, lines: [client.address] },
     { label: 'Project', name: project.name, lines: [project.address] },
   ]);
   return {
     language: 'en',
-    letterhead: { ...company, logo },
+    letterhead,
     title: getDocumentTitle(snapshot),
     details: compact([
       { label: 'Date', value: formatDate(date, 'en', 'document') },
@@ -84,20 +85,11 @@ function buildPdfDocument(view: DocumentView, logo: Buffer | null): PdfDocument 
   };
 }
 
-/** Reads the logo that the company had when the snapshot was taken. */
-export async function readSnapshotLogo(
-  { mediaStorage }: Dependencies,
-  { document, snapshot }: DocumentView,
-): Promise<Buffer | null> {
-  const { logoKey } = snapshot.company;
-  return logoKey ? mediaStorage.readFile(document.companyId, logoKey) : null;
-}
-
 export async function renderDocumentPdf(dependencies: Dependencies, view: DocumentView): Promise<Download> {
-  const { kind, number, project } = view.snapshot;
-  const pdfDocument = buildPdfDocument(view, await readSnapshotLogo(dependencies, view));
+  const { kind, number, company, project } = view.snapshot;
+  const letterhead = await getLetterhead(dependencies, view.document.companyId, company);
   return {
     fileName: `${KIND_TEXTS[kind].title} ${number} - ${project.name}.pdf`,
-    content: await dependencies.documentRenderer.renderPdf(pdfDocument),
+    content: await dependencies.documentRenderer.renderPdf(buildPdfDocument(view, letterhead)),
   };
 }

@@ -6,7 +6,7 @@ import { compact } from 'es-toolkit';
 import sharp from 'sharp';
 import type { Dependencies } from '../../dependencies';
 import { renderView } from '../../renderView';
-import { readSnapshotLogo } from '../../services/signatures/documentPdf';
+import { getLetterhead } from '../../services/companies/branding';
 import { formatEventTime, getDocumentTitle, KIND_TEXTS, listTotals } from '../../services/signatures/documentText';
 import type { DocumentView } from '../../services/signatures/documentViews';
 import { findClientEmail } from '../../services/signatures/signatureMail';
@@ -26,7 +26,7 @@ export interface PageOptions {
 }
 
 async function getLogoDataUrl(dependencies: Dependencies, view: DocumentView): Promise<string | null> {
-  const logo = await readSnapshotLogo(dependencies, view);
+  const { logo } = await getLetterhead(dependencies, view.document.companyId, view.snapshot.company);
   if (!logo) return null;
   const thumbnail = await sharp(logo).resize(LOGO_SIZE).flatten({ background: 'white' }).webp().toBuffer();
   return `data:image/webp;base64,${thumbnail.toString('base64')}`;
