@@ -78,6 +78,8 @@ export default function createAppConfig(): ExpoConfig {
     scheme: 'finishtally',
     version: '1.0.0',
     platforms: ['ios', 'android'],
+    // A phone in landscape is wide enough for the desktop layout, but not tall enough. An iPad still rotates.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     primaryColor: BRAND_COLOR,
     icon: './assets/icon.png',

@@ -10,7 +10,7 @@ import { useIsDesktop } from '../../hooks/useIsDesktop';
 /** Room under the focused field for its error message. */
 const FIELD_CLEARANCE = 48;
 
-/** Scrolling fields with a footer. Both the focused field and the footer stay above the keyboard. */
+/** Scrolling fields with a footer. The focused field stays above the keyboard, and on a phone so does the footer. */
 export function FormContent({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
@@ -27,7 +27,7 @@ export function FormContent({ footer, children }: { footer: ReactNode; children:
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <KeyboardStickyView enabled={!isDesktop} offset={{ opened: insets.bottom }}>
         <View
           style={[layout, styles.footer]}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

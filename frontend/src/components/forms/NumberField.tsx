@@ -73,7 +73,8 @@ export function NumberField<Values extends FieldValues, Output>({
         {...props}
         ref={ref}
         inputMode="decimal"
-        selectTextOnFocus
+        // A lone minus sign is NaN, and selecting it would let the first digit replace it.
+        selectTextOnFocus={!Number.isNaN(value)}
         value={text}
         onChangeText={changeText}
         onBlur={finishEditing}
