@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, launchAs, pressControl } from '../support/createTestPhone';
 import { addEntry, clockIn, createCompany, createOwner } from '../support/fixtures';
 import { forkTestServer } from '../support/forkTestServer';
+import { addReceipt } from '../support/receiptFixtures';
 
 const server = forkTestServer();
 
@@ -26,9 +27,10 @@ it('opens the time log of a person on the clock from their cost so far', async (
 });
 
 describe('the project form', () => {
-  let phone;
+  let company, phone;
+
   beforeEach(async () => {
-    const company = await createCompany(server);
+    company = await createCompany(server);
     await addEntry(company, '2027-01-04 07:00', '17:00');
     phone = await launchAs(company.owner, `/projects/${company.project.id}`);
     await pressControl('More options');
@@ -47,6 +49,17 @@ describe('the project form', () => {
     await pressControl('Save');
 
     expect(await screen.findByText('Enter an amount like 1,250.50.')).toBeOnTheScreen();
+  });
+
+  it('clears a corrected error after the project was refetched', async () => {
+    await fillField('Contract amount', '12,50');
+    await pressControl('Save');
+    await company.owner.patch(`/projects/${company.project.id}`, { address: '418 Maple St' });
+    await screen.findByDisplayValue('418 Maple St');
+
+    await fillField('Contract amount', '1,250');
+
+    await waitFor(() => expect(screen.queryAllByRole('alert').length).toBe(0));
   });
 
   it('keeps what was typed when saving fails', async () => {
@@ -74,6 +87,19 @@ describe('the project form', () => {
 
     expect(await screen.findByRole('button', { name: 'Client: Harper family' })).toBeOnTheScreen();
   });
+});
+
+it('repays nothing when the amount owed changes while the confirmation is open', async () => {
+  const company = await createCompany(server);
+  await addReceipt(company, { amountCents: 1250, isReimbursable: true });
+  await launchAs(company.owner, `/receipts?view=owed&userId=${company.worker.id}`);
+  await pressControl('Mark $12.50 as paid back');
+  await addReceipt(company, { amountCents: 2000, isReimbursable: true });
+  await screen.findByText('Mark $32.50 as paid back');
+
+  await pressControl('Mark as paid back');
+
+  expect(await screen.findByText(/The amount owed is now \$32\.50/)).toBeOnTheScreen();
 });
 
 it('changes the overtime rule in Settings', async () => {

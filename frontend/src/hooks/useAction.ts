@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useFeedback, type Confirmation } from '../contexts/FeedbackContext';
 import { useErrorMessage } from './useErrorMessage';
 
@@ -13,7 +14,10 @@ export interface Action<Input = void> {
   isPending: boolean;
 }
 
-/** What a button does outside a form: ask first if needed, run, refetch the open screens and report the outcome. */
+/**
+ * What a button does outside a form: ask first if needed, run, refetch the open screens and report the outcome.
+ * `run` uses the arguments of the render that was pressed, so a refetch cannot change what the user is confirming.
+ */
 export function useAction<Result, Input = void>(
   perform: (input: Input) => Promise<Result>,
   { confirmation, successMessage, onSuccess }: ActionOptions<Result> = {},
@@ -21,18 +25,20 @@ export function useAction<Result, Input = void>(
   const queryClient = useQueryClient();
   const { showSnackbar, requestConfirmation } = useFeedback();
   const getErrorMessage = useErrorMessage();
-  const { mutate, isPending } = useMutation({
-    mutationFn: (input: Input) => perform(input),
-    onSuccess(result) {
+  const [isPending, setIsPending] = useState(false);
+
+  async function confirmAndRun(input: Input): Promise<void> {
+    if (confirmation && !(await requestConfirmation(confirmation))) return;
+    setIsPending(true);
+    try {
+      const result = await perform(input);
       if (successMessage) showSnackbar(successMessage);
       onSuccess?.(result);
       void queryClient.invalidateQueries();
-    },
-    onError: (error) => showSnackbar(getErrorMessage(error)),
-  });
-
-  async function confirmAndRun(input: Input): Promise<void> {
-    if (!confirmation || (await requestConfirmation(confirmation))) mutate(input);
+    } catch (error) {
+      showSnackbar(getErrorMessage(error));
+    }
+    setIsPending(false);
   }
   return { run: (input) => void confirmAndRun(input), isPending };
 }

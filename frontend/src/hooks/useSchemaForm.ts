@@ -29,7 +29,7 @@ function getLimitMessage(issue: LimitIssue, t: TFunction): string {
   return t(issue.inclusive ? 'validation.atLeast' : 'validation.moreThan', { limit });
 }
 
-/** Words a zod issue for the user. A number field holds NaN while its text is not a number. */
+/** Returns the localized message of a zod issue. A number field holds NaN while its text is not a number. */
 export function getIssueMessage(issue: z.core.$ZodIssue, t: TFunction): string {
   const ruleCode: unknown = issue.code === 'custom' && issue.params?.code;
   if (typeof ruleCode === 'string') return t(`errors.${ruleCode}`, { defaultValue: t('validation.invalid') });
@@ -72,7 +72,7 @@ export function useEditForm<Input extends FieldValues, Output>(
   const form = useForm<Input, unknown, Output>({
     resolver: useSchemaResolver(schema),
     values: storedValues,
-    resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true },
+    resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true },
   });
   // react-hook-form tracks dirty fields only once they have been read.
   void form.formState.dirtyFields;

@@ -1,10 +1,6 @@
 import type { DateRange } from '@finish-tally/core/calendar';
 import { formatMoney } from '@finish-tally/core/formatting';
-import {
-  payStatementPageSchema,
-  type PayRunInput,
-  type PayStatementPreview,
-} from '@finish-tally/core/schemas/payStatement';
+import { payStatementPageSchema, type PayStatementPreview } from '@finish-tally/core/schemas/payStatement';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,21 +36,17 @@ export function IssueControls({ period, readyPreviews, isSingleWorker }: IssueCo
     payees: readyPreviews.map(({ userId, totalCents }) => ({ userId, expectedTotalCents: totalCents })),
   };
 
-  // The input is fixed at the press, because the preview can refetch while the confirmation is open.
-  const issuePayRun = useAction(
-    (confirmedInput: PayRunInput) => api.post('/pay-runs', payStatementPageSchema, confirmedInput),
-    {
-      confirmation: {
-        title: t('payRun.confirmTitle', { count }),
-        message: t('payRun.confirmMessage', { total, dates }),
-        confirmLabel: t('payRun.confirm'),
-      },
-      successMessage: t('payRun.wasIssued', { count }),
-      onSuccess({ items: [statement] }) {
-        if (isSingleWorker && statement) navigation.replace('PayStatement', { payStatementId: statement.id });
-      },
+  const issuePayRun = useAction(() => api.post('/pay-runs', payStatementPageSchema, input), {
+    confirmation: {
+      title: t('payRun.confirmTitle', { count }),
+      message: t('payRun.confirmMessage', { total, dates }),
+      confirmLabel: t('payRun.confirm'),
     },
-  );
+    successMessage: t('payRun.wasIssued', { count }),
+    onSuccess({ items: [statement] }) {
+      if (isSingleWorker && statement) navigation.replace('PayStatement', { payStatementId: statement.id });
+    },
+  });
 
   return (
     <>
@@ -69,7 +61,7 @@ export function IssueControls({ period, readyPreviews, isSingleWorker }: IssueCo
         label={isSingleWorker ? t('payRun.issueOne') : t('payRun.issueCount', { count })}
         disabled={isReadOnly}
         isLoading={issuePayRun.isPending}
-        onPress={() => issuePayRun.run(input)}
+        onPress={issuePayRun.run}
       />
     </>
   );
