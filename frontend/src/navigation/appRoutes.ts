@@ -2,7 +2,7 @@ import { clockRoutes, type ClockParams } from './routes/clockRoutes';
 import { correctionRoutes, type CorrectionParams } from './routes/correctionRoutes';
 import { crewRoutes, type CrewParams } from './routes/crewRoutes';
 import { invoiceRoutes, type InvoiceParams } from './routes/invoiceRoutes';
-import { notificationRoutes, type NotificationParams } from './routes/notificationRoutes';
+import { notificationRoutes } from './routes/notificationRoutes';
 import { payStatementRoutes, type PayStatementParams } from './routes/payStatementRoutes';
 import { projectRoutes, type ProjectParams } from './routes/projectRoutes';
 import { proposalRoutes, type ProposalParams } from './routes/proposalRoutes';
@@ -16,7 +16,6 @@ export type StackParams = ClockParams &
   CrewParams &
   CorrectionParams &
   ScheduleParams &
-  NotificationParams &
   ReceiptParams &
   ProposalParams &
   InvoiceParams &

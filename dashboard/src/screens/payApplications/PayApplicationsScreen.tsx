@@ -2,14 +2,13 @@ import { formatMoney } from '@finish-tally/core/formatting';
 import { calculatePercentage } from '@finish-tally/core/money';
 import { payApplicationPageSchema, type PayApplicationSummary } from '@finish-tally/core/schemas/payApplication';
 import { Screen } from '@finish-tally/frontend/src/components/layouts/Screen';
-import { FilterChip } from '@finish-tally/frontend/src/components/lists/FilterChip';
 import { ListRow } from '@finish-tally/frontend/src/components/lists/ListRow';
 import { ListToolbar } from '@finish-tally/frontend/src/components/lists/ListToolbar';
+import { ProjectFilterChip } from '@finish-tally/frontend/src/components/lists/ProjectFilterChip';
 import { ResponsiveList } from '@finish-tally/frontend/src/components/lists/ResponsiveList';
 import type { TableColumn } from '@finish-tally/frontend/src/components/lists/Table';
 import { usePagedQuery } from '@finish-tally/frontend/src/hooks/useApiQuery';
 import { useFormat } from '@finish-tally/frontend/src/hooks/useFormat';
-import { useProjectOptions } from '@finish-tally/frontend/src/hooks/useOptions';
 import { BillableProjectSheet } from '@finish-tally/frontend/src/screens/office/invoices/BillableProjectSheet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +24,6 @@ export function PayApplicationsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = usePayApplicationNavigation();
-  const projectOptions = useProjectOptions();
   const [projectFilter, setProjectFilter] = useState<string>();
   const [isChoosingProject, setIsChoosingProject] = useState(false);
   const query = usePagedQuery('/pay-applications', payApplicationPageSchema, { params: { projectId: projectFilter } });
@@ -61,13 +59,7 @@ export function PayApplicationsScreen(): ReactElement {
         query={query}
         header={
           <ListToolbar>
-            <FilterChip
-              label={t('common.project')}
-              allLabel={t('common.allProjects')}
-              options={projectOptions}
-              value={projectFilter}
-              onChange={setProjectFilter}
-            />
+            <ProjectFilterChip value={projectFilter} onChange={setProjectFilter} />
           </ListToolbar>
         }
         columns={columns}

@@ -5,6 +5,7 @@ import { ErrorNotice } from '@finish-tally/frontend/src/components/states/ErrorN
 import { useServices } from '@finish-tally/frontend/src/contexts/AppContext';
 import { useFeedback } from '@finish-tally/frontend/src/contexts/FeedbackContext';
 import { useSession } from '@finish-tally/frontend/src/contexts/SessionContext';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,33 +17,25 @@ export function DownloadButton({ path, disabled }: { path: string; disabled?: bo
   const { sharing } = useServices();
   const { api } = useSession();
   const { showSnackbar } = useFeedback();
-  // Null while idle, and 0 while the server prepares the file.
-  const [progress, setProgress] = useState<number | null>(null);
-  const [failure, setFailure] = useState<{ path: string; error: unknown }>();
-
-  async function downloadFile(): Promise<void> {
-    setFailure(undefined);
-    setProgress(0);
-    try {
-      await sharing.shareFile(await api.downloadFile(path, undefined, setProgress));
-      showSnackbar(t('reports.wasDownloaded'));
-    } catch (error) {
-      setFailure({ path, error });
-    }
-    setProgress(null);
-  }
+  // 0 while the server prepares the file.
+  const [progress, setProgress] = useState(0);
+  const download = useMutation({
+    mutationFn: async (filePath: string) => sharing.shareFile(await api.downloadFile(filePath, undefined, setProgress)),
+    onSuccess: () => showSnackbar(t('reports.wasDownloaded')),
+    onMutate: () => setProgress(0),
+  });
 
   return (
     <>
-      {failure?.path === path && <ErrorNotice error={failure.error} />}
+      {download.variables === path && <ErrorNotice error={download.error} />}
       <Button
         icon="tray-arrow-down"
         label={t('reports.download')}
         disabled={disabled}
-        isLoading={progress !== null}
-        onPress={downloadFile}
+        isLoading={download.isPending}
+        onPress={() => download.mutate(path)}
       />
-      {progress !== null && (
+      {download.isPending && (
         <Column gap={4}>
           <View>
             <ProgressBar aria-label={t('reports.download')} indeterminate={progress === 0} progress={progress} />

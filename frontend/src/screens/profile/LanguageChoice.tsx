@@ -4,16 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fieldset } from '../../components/forms/Fieldset';
 import { ChoiceChips } from '../../components/lists/ChoiceChips';
+import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { useServices } from '../../contexts/AppContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useAction } from '../../hooks/useAction';
-import type { Option } from '../../hooks/useOptions';
-
-/** Each language is named in itself, so that it can be found from the other. */
-const LANGUAGE_OPTIONS: Option<Language>[] = [
-  { value: 'en', label: 'English' },
-  { value: 'es', label: 'Español' },
-];
 
 /** The server keeps the language for notifications and emails, and the device keeps it for the sign-in screen. */
 export function LanguageChoice(): ReactElement {

@@ -1,6 +1,5 @@
 import type { ClockEntry } from '@finish-tally/core/schemas/timeEntry';
 import { toLocalShiftTimes, type ShiftTimes } from '@finish-tally/core/shiftTimes';
-import { compact, uniqBy } from 'es-toolkit/array';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,9 +54,7 @@ export function ShiftFormScreen<Result>(props: ShiftFormScreenProps<Result>): Re
     if (form.getFieldState('endTime').invalid) void form.trigger('endTime');
   }, [form, startTime, endsNextDay]);
 
-  // A worker's options omit closed projects, and the shift can be on one.
-  const shiftProject = shift && { value: shift.projectId, label: shift.projectName };
-  const projectOptions = uniqBy(compact([...useProjectOptions(), shiftProject]), ({ value }) => value);
+  const projectOptions = useProjectOptions(shift);
 
   return (
     <FormScreen form={form} summary={<ShiftDuration control={control} original={shift} />} {...formScreen}>

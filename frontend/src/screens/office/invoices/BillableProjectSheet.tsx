@@ -1,15 +1,11 @@
-import { createPageSchema } from '@finish-tally/core/schemas/page';
-import { projectOptionSchema } from '@finish-tally/core/schemas/project';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../components/modals/OptionSheet';
 import { Sheet } from '../../../components/modals/Sheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryPlaceholder } from '../../../components/states/QueryContent';
-import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-
-const projectOptionPageSchema = createPageSchema(projectOptionSchema);
+import { convertProjectToOption, useAllProjects } from '../../../hooks/useOptions';
 
 interface BillableProjectSheetProps {
   /** The projects load while the sheet is closed. */
@@ -21,13 +17,11 @@ interface BillableProjectSheetProps {
 export function BillableProjectSheet({ isOpen, onSelect, onClose }: BillableProjectSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useApiQuery('/project-options', projectOptionPageSchema);
+  const query = useAllProjects();
   if (!isOpen) return null;
 
   const title = t('billing.chooseProject');
-  const options = query.data?.items
-    .filter((project) => !project.isBuiltIn)
-    .map(({ id, name, address }) => ({ value: id, label: name, description: address }));
+  const options = query.data?.items.filter((project) => !project.isBuiltIn).map(convertProjectToOption);
   if (options?.length)
     return <OptionSheet label={title} options={options} value="" onChange={onSelect} onClose={onClose} />;
 

@@ -5,11 +5,11 @@ import { Pill } from '../../../components/basics/Pill';
 import { SegmentBar } from '../../../components/basics/SegmentBar';
 import type { Tone } from '../../../constants/theme';
 
-const THIN_MARGIN_PCT = 15;
+const LOW_MARGIN_PCT = 15;
 
 function getMarginTone(marginPct: number): Tone {
   if (marginPct < 0) return 'error';
-  return marginPct < THIN_MARGIN_PCT ? 'warning' : 'success';
+  return marginPct < LOW_MARGIN_PCT ? 'warning' : 'success';
 }
 
 export function MarginPill({ project: { marginPct }, isLarge }: { project: Project; isLarge?: boolean }): ReactElement {

@@ -6,9 +6,10 @@ import { EntryFlags } from '../../../components/lists/EntryFlags';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useListContent } from '../../../components/lists/useListContent';
 import { LIVE_REFETCH_INTERVAL_MS, usePagedQuery } from '../../../hooks/useApiQuery';
-import { useAppNavigation, useOpenPath } from '../../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLaborCostText } from '../../../hooks/useLaborCostText';
+import { useShiftText } from '../../../hooks/useShiftText';
 import type { ProjectTab, ProjectTabOptions } from './projectTab';
 
 const TAB_NAME = 'entries';
@@ -17,7 +18,7 @@ export function useEntriesTab({ project, activeTab }: ProjectTabOptions): Projec
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const openPath = useOpenPath();
+  const getShiftText = useShiftText();
   const getCostText = useLaborCostText();
   const query = usePagedQuery('/time-entries', timeEntryPageSchema, {
     params: { projectId: project.id },
@@ -30,7 +31,7 @@ export function useEntriesTab({ project, activeTab }: ProjectTabOptions): Projec
     renderItem: (entry, onPress) => (
       <ListRow
         title={entry.userName}
-        subtitle={`${format.instantDate(entry.clockIn)} · ${format.shiftTimes(entry)}`}
+        subtitle={getShiftText(entry)}
         pills={<EntryFlags entry={entry} />}
         value={getCostText(entry)}
         valueCaption={formatDuration(entry.durationMs)}
@@ -59,7 +60,7 @@ export function useEntriesTab({ project, activeTab }: ProjectTabOptions): Projec
   const action = {
     label: t('timeLog.addHours'),
     icon: 'plus',
-    onPress: () => openPath(`/time-entries/new?projectId=${project.id}`),
+    onPress: () => navigation.navigate('NewTimeEntry', { projectId: project.id }),
   } as const;
   return { name: TAB_NAME, label: t('projects.entries'), action, content };
 }

@@ -1,5 +1,4 @@
-import { createPageSchema } from '@finish-tally/core/schemas/page';
-import { projectOptionSchema, projectSchema, type ProjectOption } from '@finish-tally/core/schemas/project';
+import { projectSchema } from '@finish-tally/core/schemas/project';
 import type { ProposalFields } from '@finish-tally/core/schemas/proposal';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
@@ -10,14 +9,8 @@ import { Card } from '../../../components/layouts/Card';
 import { ResponsiveColumns } from '../../../components/layouts/ResponsiveColumns';
 import { useSession } from '../../../contexts/SessionContext';
 import { useApiQuery } from '../../../hooks/useApiQuery';
-import type { Option } from '../../../hooks/useOptions';
+import { convertProjectToOption, useAllProjects } from '../../../hooks/useOptions';
 import { ContractNotice } from './ContractNotice';
-
-const projectOptionPageSchema = createPageSchema(projectOptionSchema);
-
-function toOption({ id, name, address }: ProjectOption): Option {
-  return { value: id, label: name, description: address };
-}
 
 interface ProposalPartyFieldsProps {
   form: UseFormReturn<ProposalFields, unknown>;
@@ -30,7 +23,7 @@ export function ProposalPartyFields({ form, isSent }: ProposalPartyFieldsProps):
   const { api } = useSession();
   const { control, getValues, setValue } = form;
   const projectId = useWatch({ control, name: 'projectId' });
-  const projects = useApiQuery('/project-options', projectOptionPageSchema).data?.items ?? [];
+  const projects = useAllProjects().data?.items ?? [];
   const project = useApiQuery(`/projects/${projectId}`, projectSchema, { enabled: projectId !== '' }).data;
   const projectClientId = project?.clientId;
 
@@ -48,9 +41,9 @@ export function ProposalPartyFields({ form, isSent }: ProposalPartyFieldsProps):
           label={t('common.project')}
           hint={projectId === '' ? t('proposals.projectHint') : undefined}
           disabled={isSent}
-          options={projects.filter(({ isBuiltIn }) => !isBuiltIn).map(toOption)}
+          options={projects.filter(({ isBuiltIn }) => !isBuiltIn).map(convertProjectToOption)}
           createOption={(name) =>
-            api.post('/projects', projectSchema, { name, clientId: getValues('clientId') }).then(toOption)
+            api.post('/projects', projectSchema, { name, clientId: getValues('clientId') }).then(convertProjectToOption)
           }
         />
       </ResponsiveColumns>

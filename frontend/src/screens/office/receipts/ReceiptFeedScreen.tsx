@@ -7,10 +7,11 @@ import { Figure } from '../../../components/basics/Figure';
 import { Screen } from '../../../components/layouts/Screen';
 import { FilterChip } from '../../../components/lists/FilterChip';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
+import { ProjectFilterChip } from '../../../components/lists/ProjectFilterChip';
 import { ContentList } from '../../../components/lists/ResponsiveList';
 import { SyncBadge } from '../../../components/states/SyncBadge';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
-import { useProjectOptions, useUserOptions } from '../../../hooks/useOptions';
+import { useUserOptions } from '../../../hooks/useOptions';
 import { usePendingItems } from '../../crew/receipts/list/usePendingItems';
 import { useReceiptList } from '../../crew/receipts/list/useReceiptList';
 import { RepayAllButton } from './RepayAllButton';
@@ -30,7 +31,6 @@ function FeedTotal({ page }: { page: ReceiptPage | undefined }): ReactElement {
 export function ReceiptFeedScreen(): ReactElement {
   const { t } = useTranslation();
   const userOptions = useUserOptions();
-  const projectOptions = useProjectOptions();
   const [filter, changeFilter] = useFeedFilter();
   const { userId, projectId, view } = filter;
   const savedQuery = usePagedQuery('/receipts', receiptPageSchema, { params: filter });
@@ -47,13 +47,7 @@ export function ReceiptFeedScreen(): ReactElement {
         value={userId}
         onChange={(value) => changeFilter({ userId: value })}
       />
-      <FilterChip
-        label={t('common.project')}
-        allLabel={t('common.allProjects')}
-        options={projectOptions}
-        value={projectId}
-        onChange={(value) => changeFilter({ projectId: value })}
-      />
+      <ProjectFilterChip value={projectId} onChange={(value) => changeFilter({ projectId: value })} />
       <FilterChip
         label={t('common.status')}
         allLabel={t('receipts.anyStatus')}

@@ -1,6 +1,6 @@
 import { assignmentFieldsSchema, assignmentSchema, type Assignment } from '@finish-tally/core/schemas/assignment';
 import { compact } from 'es-toolkit/array';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/basics/Button';
@@ -13,19 +13,20 @@ import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import { useApiQuery } from '../../../hooks/useApiQuery';
-import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
+import { useRouteParams } from '../../../hooks/useAppNavigation';
+import { useDiscardForm } from '../../../hooks/useDiscardForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useEditForm } from '../../../hooks/useSchemaForm';
 import { DoubleBookingNotice } from './DoubleBookingNotice';
 import { JobFields } from './JobFields';
 import { useAssignableUsers } from './useAssignments';
 
-interface AssignmentEditorProps {
+interface RemoveAssignmentButtonProps {
   assignment: Assignment;
   onRemoved: () => void;
 }
 
-function RemoveAssignmentButton({ assignment, onRemoved }: AssignmentEditorProps): ReactElement {
+function RemoveAssignmentButton({ assignment, onRemoved }: RemoveAssignmentButtonProps): ReactElement {
   const { id, userName, projectName, date } = assignment;
   const { t } = useTranslation();
   const { api, isReadOnly } = useSession();
@@ -53,12 +54,13 @@ function RemoveAssignmentButton({ assignment, onRemoved }: AssignmentEditorProps
   );
 }
 
-function EditAssignmentForm({ assignment, onRemoved }: AssignmentEditorProps): ReactElement {
+function EditAssignmentForm({ assignment }: { assignment: Assignment }): ReactElement {
   const { t } = useTranslation();
   const { api } = useSession();
   const format = useFormat();
   const userOptions = (useAssignableUsers().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
   const form = useEditForm(assignmentFieldsSchema, assignment);
+  const discardForm = useDiscardForm(form);
   const { control } = form;
   const [userId, date] = useWatch({ control, name: ['userId', 'date'] });
   const { userName: name, seenAt } = assignment;
@@ -84,22 +86,15 @@ function EditAssignmentForm({ assignment, onRemoved }: AssignmentEditorProps): R
       <FormProvider {...form}>
         <JobFields assignment={assignment} />
       </FormProvider>
-      <RemoveAssignmentButton assignment={assignment} onRemoved={onRemoved} />
+      <RemoveAssignmentButton assignment={assignment} onRemoved={discardForm} />
     </FormScreen>
   );
 }
 
 export function EditAssignmentScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { assignmentId } = useRouteParams<'EditAssignment'>();
-  const [isRemoved, setIsRemoved] = useState(false);
   const query = useApiQuery(`/assignments/${assignmentId}`, assignmentSchema);
-  // Leaving happens after the form has unmounted, so that it does not ask about unsaved changes.
-  useEffect(() => {
-    if (isRemoved) navigation.goBack();
-  }, [isRemoved, navigation]);
-
-  if (!query.data || isRemoved) return <LoadingScreen title={t('schedule.edit')} query={query} />;
-  return <EditAssignmentForm assignment={query.data} onRemoved={() => setIsRemoved(true)} />;
+  if (!query.data) return <LoadingScreen title={t('schedule.edit')} query={query} />;
+  return <EditAssignmentForm assignment={query.data} />;
 }

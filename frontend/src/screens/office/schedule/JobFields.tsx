@@ -1,5 +1,4 @@
 import type { Assignment } from '@finish-tally/core/schemas/assignment';
-import { projectOptionPageSchema } from '@finish-tally/core/schemas/project';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +7,16 @@ import { Fieldset } from '../../../components/forms/Fieldset';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { ResponsiveColumns } from '../../../components/layouts/ResponsiveColumns';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { convertProjectToOption, useAllProjects } from '../../../hooks/useOptions';
 
 /** The fields that both assignment forms have. It needs a FormProvider. */
 export function JobFields({ assignment }: { assignment?: Assignment }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<Pick<Assignment, 'projectId' | 'startTime' | 'note'>>();
-  const projects = useApiQuery('/project-options', projectOptionPageSchema).data?.items ?? [];
+  const projects = useAllProjects().data?.items ?? [];
   const options = projects
     .filter(({ id, status }) => status === 'active' || id === assignment?.projectId)
-    .map(({ id, name, address }) => ({ value: id, label: name, description: address }));
+    .map(convertProjectToOption);
 
   return (
     <Fieldset title={t('schedule.job')}>

@@ -1,5 +1,4 @@
 import type { Receipt, ReceiptFields } from '@finish-tally/core/schemas/receipt';
-import { unionBy } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import { TextField } from '../../../../components/forms/TextField';
 import { Card } from '../../../../components/layouts/Card';
 import { Column } from '../../../../components/layouts/Stack';
 import { useSession } from '../../../../contexts/SessionContext';
-import { useProjectOptions, type Option } from '../../../../hooks/useOptions';
+import { useProjectOptions } from '../../../../hooks/useOptions';
 import { StatusLine } from './StatusLine';
 
 export type ReceiptForm = UseFormReturn<ReceiptFields, unknown, ReceiptFields>;
@@ -30,10 +29,7 @@ export function ReceiptFieldsCard({ form: { control }, receipt, amountStatus }: 
   const amountCents = useWatch({ control, name: 'amountCents' });
   const isReturn = amountCents !== null && amountCents < 0;
 
-  // A worker's options omit closed projects.
-  const currentOptions: Option[] =
-    receipt?.projectId && receipt.projectName ? [{ value: receipt.projectId, label: receipt.projectName }] : [];
-  const projectOptions = unionBy(useProjectOptions(), currentOptions, ({ value }) => value);
+  const projectOptions = useProjectOptions(receipt);
   const payerLabel =
     receipt && receipt.userId !== user.id
       ? t('receiptForm.paidBy', { name: receipt.userName })
