@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { addEntry, clockIn, createCompany, createWorker } from '../support/fixtures';
+import { addEntry, clockIn, createCompany, createOwner, createWorker } from '../support/fixtures';
 import { openTestSocket } from '../support/openTestSocket';
 import { setUpTestServer, waitUntil } from '../support/setUpTestServer';
 
@@ -35,6 +35,17 @@ it("sends a worker nothing about a colleague's entry", async () => {
 
   await waitUntil(() => expect(workerSocket.messages.at(-1)).toMatchObject({ type: 'notification' }));
   expect(colleagueSocket.messages).toEqual([]);
+});
+
+it("sends the office nothing about another company's entry", async () => {
+  const outsiderSocket = await openTestSocket(server, (await createOwner(server)).token);
+  const company = await createCompany(server);
+  const workerSocket = await openTestSocket(server, company.worker.token);
+
+  await addEntry(company, '2027-01-07 07:00', '15:00');
+
+  await waitUntil(() => expect(workerSocket.messages.at(-1)).toMatchObject({ type: 'notification' }));
+  expect(outsiderSocket.messages).toEqual([]);
 });
 
 it('closes when its user is deactivated', async () => {

@@ -12,6 +12,7 @@ import {
   updatePayRate,
 } from '../services/payRates/payRates';
 import { previewPayRateChange } from '../services/payRates/previewPayRateChange';
+import { readOptionalBody } from './readOptionalBody';
 
 export function createPayRatesRouter({ database }: Dependencies): Router {
   const router = Router();
@@ -29,7 +30,8 @@ export function createPayRatesRouter({ database }: Dependencies): Router {
 
   router.post('/users/:id/pay-rates/preview', requireOffice, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    response.json(await previewPayRateChange(database, getActor(request), id, payRateChangeSchema.parse(request.body)));
+    const change = payRateChangeSchema.parse(readOptionalBody(request));
+    response.json(await previewPayRateChange(database, getActor(request), id, change));
   });
 
   router.get('/pay-rates/:id', requireOffice, async (request, response) => {

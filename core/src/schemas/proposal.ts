@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { MAX_AMOUNT_CENTS } from '../money';
 import { calculateLineCents, calculateProposalTotalCents } from '../proposalTotals';
@@ -15,6 +16,8 @@ import { createPageSchema, pageQuerySchema } from './page';
 import { MAX_DESCRIPTION_LENGTH, signableSchema, signableSummarySchema } from './signature';
 
 export const MAX_PROPOSAL_LINE_COUNT = 200;
+/** Bounds the time and memory that the PDF takes, in a process that all companies share. */
+const MAX_TOTAL_DESCRIPTION_LENGTH = 50_000;
 
 export const proposalLineSchema = z.object({
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(1),
@@ -44,6 +47,10 @@ const proposalLinesSchema = z
       .refine(
         areAmountsInRange,
         describeRule('proposal_total_too_large', `Each line and their sum must be at most ${MAX_AMOUNT_CENTS} cents`),
+      )
+      .refine(
+        (lines) => sumBy(lines, (line) => line.description.length) <= MAX_TOTAL_DESCRIPTION_LENGTH,
+        describeRule('proposal_too_long', `Descriptions must total at most ${MAX_TOTAL_DESCRIPTION_LENGTH} characters`),
       ),
   );
 

@@ -39,6 +39,8 @@ async function createPngHeader(sidePixels: number): Promise<Buffer> {
   return png;
 }
 
+const proposalsPath = `/projects/${project.id}/proposals`;
+const longLine = { description: 'x'.repeat(10_000), quantity: 1, unitPriceCents: 100 };
 const gzipHeaders = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
 const century = { from: '2000-01-01', to: '2099-12-31', periodStart: '2000-01-01', periodEnd: '2099-12-31' };
 
@@ -49,11 +51,8 @@ it.each([
     413,
     buildPost('/projects', Buffer.concat(Array(1024).fill(gzipSync(' '.repeat(MEGABYTE)))), gzipHeaders),
   ],
-  [
-    '300,000 empty proposal lines',
-    400,
-    buildPost(`/projects/${project.id}/proposals`, { lines: Array(300_000).fill({}) }),
-  ],
+  ['300,000 empty proposal lines', 400, buildPost(proposalsPath, { lines: Array(300_000).fill({}) })],
+  ['a proposal of 60,000 characters', 400, buildPost(proposalsPath, { lines: Array(6).fill(longLine) })],
   ['400,000 invalid ids', 400, buildPost('/notifications/read', { ids: Array(400_000).fill(0) })],
   ['a 21 MB photo', 413, buildUpload(Buffer.alloc(21 * MEGABYTE))],
   ['a 2,500-megapixel photo', 422, buildUpload(await createPngHeader(50_000))],

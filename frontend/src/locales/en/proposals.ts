@@ -139,6 +139,7 @@ export const proposals = {
     change_order_locked: 'This change order is approved and locked. Add a new one to correct it.',
     proposal_expired: 'The last day to sign has passed. Change the date, then send it.',
     proposal_total_negative: 'The discounts are more than the work. The total can’t be negative.',
+    proposal_too_long: 'That’s too much text for one proposal. Shorten the descriptions.',
     proposal_total_too_large: 'That’s too large. Check the quantities and prices.',
     document_already_sent: 'This has already been sent. Withdraw it instead.',
     document_not_sent: 'This is still a draft, so there’s nothing to withdraw.',

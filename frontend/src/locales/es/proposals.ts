@@ -141,6 +141,7 @@ export const proposals: typeof english = {
     change_order_locked: 'Esta orden de cambio está aprobada y bloqueada. Agrega otra para corregirla.',
     proposal_expired: 'Ya pasó el último día para firmar. Cambia la fecha y envíalo.',
     proposal_total_negative: 'Los descuentos superan el trabajo. El total no puede ser negativo.',
+    proposal_too_long: 'Es demasiado texto para un presupuesto. Acorta las descripciones.',
     proposal_total_too_large: 'Es demasiado. Revisa las cantidades y los precios.',
     document_already_sent: 'Esto ya se envió. Puedes retirarlo.',
     document_not_sent: 'Aún es un borrador, así que no hay nada que retirar.',
