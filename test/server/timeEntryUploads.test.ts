@@ -102,6 +102,26 @@ describe('an upload of a known id', () => {
     expect((await worker.post('/time-entries', { ...upload, inLat: 1, inLng: 1 })).inLat).toBe(39.7);
   });
 
+  it('keeps the stored note when the upload has none', async () => {
+    await worker.post('/time-entries', { ...upload, note: 'Second coat' });
+
+    expect((await worker.post('/time-entries', { ...upload, inLat: 39.7, inLng: -84.2 })).note).toBe('Second coat');
+  });
+
+  it('adds no coordinates to a deleted entry', async () => {
+    await owner.delete(`/time-entries/${upload.id}`);
+
+    expect((await worker.post('/time-entries', { ...upload, inLat: 39.7, inLng: -84.2 })).inLat).toBeNull();
+  });
+
+  it('refuses coordinates from another worker', async () => {
+    const locatedUpload = { ...upload, inLat: 39.7, inLng: -84.2 };
+
+    await expect((await createWorker(owner)).post('/time-entries', locatedUpload)).rejects.toMatchObject({
+      status: 404,
+    });
+  });
+
   it('never reopens the entry', async () => {
     await clockOut(company, upload, '2027-01-08 15:00');
 

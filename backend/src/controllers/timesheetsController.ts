@@ -3,10 +3,11 @@ import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { getActor } from '../middleware/authentication';
 import { requireOffice } from '../middleware/roles';
-import { getLiveTimesheet } from '../services/timesheets/getTimesheet';
+import { getTimesheet } from '../services/timesheets/getTimesheet';
 
 export function createTimesheetsRouter({ database }: Dependencies): Router {
   return Router().get('/timesheets', requireOffice, async (request, response) => {
-    response.json(await getLiveTimesheet(database, getActor(request), timesheetQuerySchema.parse(request.query)));
+    const query = timesheetQuerySchema.parse(request.query);
+    response.json(await getTimesheet(database, getActor(request), query, { isLive: true }));
   });
 }

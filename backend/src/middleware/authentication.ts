@@ -2,7 +2,7 @@ import type { Request, RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies';
 import { ForbiddenError, UnauthorizedError } from '../errors';
 import type { Actor } from '../services/auth/Actor';
-import { findActorByToken, type Session } from '../services/auth/sessions';
+import { findSession, type Session } from '../services/auth/sessions';
 import { isSameOrigin, readSessionCookie } from './sessionCookie';
 
 declare module 'express-serve-static-core' {
@@ -30,8 +30,7 @@ export function loadSession({ database, settings, getNow }: Dependencies): Reque
     if (!token) return next();
 
     if (!bearerToken && !isReadRequest(request)) assertSameOrigin(request, settings.publicUrl);
-    const actor = await findActorByToken(database, token, getNow());
-    if (actor) request.session = { actor, token };
+    request.session = await findSession(database, token, getNow());
     next();
   };
 }

@@ -39,6 +39,7 @@ export async function up(database: Knex): Promise<void> {
       constraint built_in_project_fixed check (not is_built_in or (closed_at is null and contract_base_cents = 0)),
       constraint opening_retainage_exceeds_billed check (opening_retainage_cents <= opening_billed_cents)
     );
+    create index on projects (company_id, created_at, id);
     create unique index projects_one_built_in on projects (company_id) where is_built_in;
     create trigger announce_change after insert or update on projects
       for each row execute function announce_change('everyone');

@@ -75,7 +75,7 @@ export async function up(database: Knex): Promise<void> {
       primary key (time_entry_id, date),
       foreign key (time_entry_id, company_id) references time_entries (id, company_id) on delete cascade
     );
-    create index on labor_costs (user_id, date);
+    create index on labor_costs (user_id, date) include (cost_cents);
     create index on labor_costs (company_id, date);
     create index on labor_costs (project_id) include (regular_ms, overtime_ms, double_time_ms, cost_cents);
     create index on labor_costs (company_id, user_id) where cost_cents is null;

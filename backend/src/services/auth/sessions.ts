@@ -42,19 +42,23 @@ export async function getActorByUserId(database: Knex, userId: string, now: Date
   return toActor(row, now);
 }
 
-export async function findActorByToken(database: Knex, token: string, now: Date): Promise<Actor | null> {
+export async function findSession(database: Knex, token: string, now: Date): Promise<Session | undefined> {
   const row = await selectActors(database)
     .join('sessions', 'sessions.userId', 'users.id')
     .where('sessions.tokenHash', hashToken(token))
     .where('sessions.expiresAt', '>', now)
     // This runs on every request, and pg plans a named statement once for each connection.
-    .options({ name: 'findActorByToken' })
-    .first<ActorRow | undefined>();
-  if (!row) return null;
+    .options({ name: 'findSession' })
+    .first<(ActorRow & Pick<Session, 'expiresAt'>) | undefined>('expiresAt');
+  if (!row) return undefined;
 
   const isPastUploadPeriod =
     row.deactivatedAt !== null && now.getTime() > toEpochMs(row.deactivatedAt) + MAX_UPLOAD_AGE_MS;
-  return isPastUploadPeriod ? null : toActor(row, now);
+  return isPastUploadPeriod ? undefined : { actor: toActor(row, now), token, expiresAt: row.expiresAt };
+}
+
+export async function findActorByToken(database: Knex, token: string, now: Date): Promise<Actor | null> {
+  return (await findSession(database, token, now))?.actor ?? null;
 }
 
 function getExpiry(now: Date): string {
@@ -64,26 +68,23 @@ function getExpiry(now: Date): string {
 export interface Session {
   actor: Actor;
   token: string;
+  expiresAt: string;
 }
 
 export async function createSession(database: Knex, userId: string, now: Date): Promise<Session> {
   const actor = await getActorByUserId(database, userId, now);
   const token = generateToken();
-  await database('sessions').insert({
-    tokenHash: hashToken(token),
-    companyId: actor.companyId,
-    userId,
-    expiresAt: getExpiry(now),
-  });
-  return { actor, token };
+  const expiresAt = getExpiry(now);
+  await database('sessions').insert({ tokenHash: hashToken(token), companyId: actor.companyId, userId, expiresAt });
+  return { actor, token, expiresAt };
 }
 
 /** Writes at most once a day for each session. */
-export async function extendSession(database: Knex, { actor, token }: Session): Promise<void> {
-  const expiresAt = getExpiry(actor.now);
+export async function extendSession(database: Knex, session: Session): Promise<void> {
+  const expiresAt = getExpiry(session.actor.now);
+  if (toEpochMs(expiresAt) - toEpochMs(session.expiresAt) <= DAY_MS) return;
   await database('sessions')
-    .where({ tokenHash: hashToken(token) })
-    .where('expiresAt', '<', toIsoString(toEpochMs(expiresAt) - DAY_MS))
+    .where({ tokenHash: hashToken(session.token) })
     .update({ expiresAt });
 }
 

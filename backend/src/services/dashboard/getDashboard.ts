@@ -5,7 +5,21 @@ import type { Knex } from 'knex';
 import { getToday, type Actor } from '../auth/Actor';
 import { priceOpenEntries } from '../laborCosts/priceOpenEntries';
 import { attachPrices, selectEntries, type UnpricedEntry } from '../timeEntries/timeEntryQueries';
+import { sumPeriodCosts } from '../timesheets/periodCosts';
 import { listActionItems } from './listActionItems';
+
+const SETUP_COLUMNS = `
+  array(select id::text from users where company_id = :companyId and role = 'worker' and active) as worker_ids,
+  exists (select from projects where company_id = :companyId and not is_built_in) as has_projects`;
+
+interface CompanySetup {
+  workerIds: string[];
+  hasProjects: boolean;
+}
+
+function getCompanySetup(database: Knex, companyId: string): Promise<CompanySetup> {
+  return database.first<CompanySetup>(database.raw(SETUP_COLUMNS, { companyId })).options({ name: 'getCompanySetup' });
+}
 
 export async function getDashboard(database: Knex, actor: Actor): Promise<Dashboard> {
   const { companyId, company } = actor;
@@ -13,15 +27,15 @@ export async function getDashboard(database: Knex, actor: Actor): Promise<Dashbo
   const week = getWeekRange(today, company.weekStart);
 
   // Reading the stored costs first means that an entry which closes meanwhile is never counted twice.
-  const storedCosts = await database('laborCosts').where({ companyId }).whereBetween('date', [week.from, week.to]);
-  const [openEntries, openCosts, workerIds, firstProject, actionItems] = await Promise.all([
+  const storedCosts = await sumPeriodCosts(database, companyId, week, ['date']);
+  const [openEntries, openCosts, { workerIds, hasProjects }, actionItems] = await Promise.all([
     selectEntries(database, actor)
       .where({ clockOut: null, deletedAt: null })
       .orderBy('clockIn')
-      .select<UnpricedEntry[]>(),
+      .select<UnpricedEntry[]>()
+      .options({ name: 'listDashboardEntries' }),
     priceOpenEntries(database, actor),
-    database('users').where({ companyId, role: 'worker', active: true }).pluck('id'),
-    database('projects').where({ companyId, isBuiltIn: false }).first('id'),
+    getCompanySetup(database, companyId),
     listActionItems(database, actor),
   ]);
 
@@ -37,7 +51,7 @@ export async function getDashboard(database: Knex, actor: Actor): Promise<Dashbo
     weekDays: listDates(week).map((date) => ({ date, costCents: sumDate(date).costCents })),
     crewCount: new Set([...workerIds, ...openEntries.map((entry) => entry.userId)]).size,
     hasWorkers: workerIds.length > 0,
-    hasProjects: firstProject !== undefined,
+    hasProjects,
     actionItems,
   };
 }

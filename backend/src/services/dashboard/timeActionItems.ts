@@ -1,25 +1,26 @@
 import { getLocalDate, getWeekRange, toIsoString } from '@finish-tally/core/calendar';
 import { MAX_SHIFT_MS } from '@finish-tally/core/clockLimits';
+import type { CorrectionRequest } from '@finish-tally/core/schemas/correctionRequest';
 import type { ActionItem } from '@finish-tally/core/schemas/dashboard';
 import type { Knex } from 'knex';
 import { getToday, type Actor } from '../auth/Actor';
 import { getCompanyRow } from '../companies/companies';
-import { listCorrectionRequests } from '../corrections/correctionQueries';
 import { selectEntries, type UnpricedEntry } from '../timeEntries/timeEntryQueries';
 
 /** Further items of a type appear as the first ones are resolved. */
 export const MAX_ITEMS_PER_TYPE = 20;
 
 export async function listShiftItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
-  const selectShifts = (): Knex.QueryBuilder =>
-    selectEntries(database, actor).whereNull('deletedAt').limit(MAX_ITEMS_PER_TYPE);
-  const longShifts = await selectShifts()
-    .whereNull('clockOut')
-    .where('clockIn', '<', toIsoString(actor.now.getTime() - MAX_SHIFT_MS))
-    .select<UnpricedEntry[]>();
-  const unconfirmedShifts = await selectShifts().where('needsReview', true).select<UnpricedEntry[]>();
+  const overdueClockIn = toIsoString(actor.now.getTime() - MAX_SHIFT_MS);
+  const shifts = await selectEntries(database, actor)
+    .whereNull('deletedAt')
+    .whereRaw('((clock_out is null and clock_in < ?) or needs_review)', [overdueClockIn])
+    .orderByRaw('clock_out is not null')
+    .limit(MAX_ITEMS_PER_TYPE)
+    .select<UnpricedEntry[]>()
+    .options({ name: 'listShiftItems' });
 
-  return [...longShifts, ...unconfirmedShifts].map((entry) => ({
+  return shifts.map((entry) => ({
     type: entry.clockOut === null ? 'long_shift' : 'unconfirmed_shift',
     path: `/time-entries/${entry.id}`,
     subject: entry.userName,
@@ -28,8 +29,20 @@ export async function listShiftItems(database: Knex, actor: Actor): Promise<Acti
 }
 
 export async function listCorrectionItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
-  const { items } = await listCorrectionRequests(database, actor, { status: 'pending', limit: MAX_ITEMS_PER_TYPE });
-  return items.map(({ id, userName, clockIn }) => ({
+  const requests = await database('correctionRequests')
+    .join('users', 'users.id', 'correctionRequests.userId')
+    .where('correctionRequests.companyId', actor.companyId)
+    // A prepared statement can use a partial index only if the condition is a literal.
+    .whereRaw("status = 'pending'")
+    .orderByRaw('correction_requests.created_at desc, correction_requests.id desc')
+    .limit(MAX_ITEMS_PER_TYPE)
+    .select<Pick<CorrectionRequest, 'id' | 'userName' | 'clockIn'>[]>(
+      'correctionRequests.id',
+      'name as userName',
+      'clockIn',
+    )
+    .options({ name: 'listCorrectionItems' });
+  return requests.map(({ id, userName, clockIn }) => ({
     type: 'correction_request',
     path: `/time-fixes/${id}`,
     subject: userName,
@@ -49,7 +62,9 @@ export async function listMissingRateItems(database: Knex, actor: Actor): Promis
     .where((query) => {
       query.where({ role: 'worker', active: true }).whereNotExists(currentRates).orWhereIn('id', unpricedUserIds);
     })
-    .orderBy('name');
+    .orderBy('name')
+    .select('id', 'name')
+    .options({ name: 'listMissingRateItems' });
   return users.map((user) => ({ type: 'rate_needed', path: `/crew/${user.id}/rate`, subject: user.name }));
 }
 

@@ -4,7 +4,7 @@ import type { PricingRate, PricingSettings } from '@finish-tally/core/pricing/pr
 import { chunk, differenceBy } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { LaborCostRow } from '../../models/laborCost';
-import { loadClosedEntriesByWeek, priceWeeks } from './weekEntries';
+import { getRatesColumn, loadClosedEntriesByWeek, priceWeeks } from './weekEntries';
 
 /** Keeps each statement under PostgreSQL's limit of 65,535 parameters. */
 const BATCH_SIZE = 2000;
@@ -23,11 +23,6 @@ const LABOR_COST_COLUMNS = [
   'supplementCents',
 ] as const;
 
-const RATES_COLUMN = `array_to_json(array(
-  select json_build_object('hourlyRateCents', hourly_rate_cents, 'effectiveFrom', effective_from)
-  from pay_rates where user_id = users.id
-)) as rates`;
-
 type PricingBasis = PricingSettings & { rates: PricingRate[] };
 
 function loadPricingBasis(trx: Knex.Transaction, userId: string): Promise<PricingBasis> {
@@ -35,7 +30,7 @@ function loadPricingBasis(trx: Knex.Transaction, userId: string): Promise<Pricin
     .join('users', 'users.companyId', 'companies.id')
     .where('users.id', userId)
     .select('timeZone', 'weekStart', 'overtimeRule', 'otThresholdHours', 'otMultiplier', 'overtimeHistory')
-    .first<PricingBasis>(trx.raw(RATES_COLUMN))
+    .first<PricingBasis>(getRatesColumn(trx, 'users.id'))
     .options({ name: 'loadPricingBasis' });
 }
 

@@ -17,6 +17,17 @@ export interface WeekEntries {
   entries: PricingEntryRow[];
 }
 
+/** Selects `rates`, the PricingRate list of the user that `userIdColumn` names. */
+export function getRatesColumn(database: Knex, userIdColumn: string): Knex.Raw {
+  return database.raw(
+    `array_to_json(array(
+      select json_build_object('hourlyRateCents', hourly_rate_cents, 'effectiveFrom', effective_from)
+      from pay_rates where pay_rates.user_id = ??
+    )) as rates`,
+    [userIdColumn],
+  );
+}
+
 export async function loadClosedEntriesByWeek(
   database: Knex,
   userId: string,
@@ -48,7 +59,7 @@ export function priceWeeks(weeks: WeekEntries[], rates: PricingRate[], timeZone:
   return weeks.flatMap(({ week, entries }) => {
     const costsByEntry = groupBy(priceWeek({ entries, rates, timeZone, nowMs }, week), (cost) => cost.timeEntryId);
     return entries.flatMap(({ id, companyId, userId, projectId }) =>
-      (costsByEntry[id] ?? []).map((cost) => ({ ...cost, companyId, userId, projectId })),
+      (costsByEntry[id] ?? []).map((cost) => Object.assign(cost, { companyId, userId, projectId })),
     );
   });
 }

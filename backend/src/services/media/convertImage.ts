@@ -13,6 +13,8 @@ const HEIC_SIGNATURE = /^.{4}ftyp(heic|heix|hevc|hevx|mif1|msf1)/s;
 
 /** sharp shares libuv's four threads with file access, compression and password hashing. */
 const conversionSlots = new Semaphore(2);
+// No image is converted twice, so libvips's cache would only hold memory.
+sharp.cache(false);
 
 export interface EncodedImage {
   content: Buffer;

@@ -3,8 +3,7 @@ import { MINUTE_MS } from '@finish-tally/core/calendar';
 import type { Language } from '@finish-tally/core/formatting';
 import type { NotificationType } from '@finish-tally/core/schemas/notification';
 import type { Knex } from 'knex';
-import { enqueueJob } from '../../jobs/enqueueJob';
-import type { UserRow } from '../../models/user';
+import { enqueueJobs } from '../../jobs/enqueueJob';
 
 export interface NotificationContent {
   type: NotificationType;
@@ -24,25 +23,41 @@ function truncateText(text: string): string {
   return characters.length > MAX_TEXT_LENGTH ? `${characters.slice(0, MAX_TEXT_LENGTH).join('')}…` : text;
 }
 
-async function insertNotifications(
+/** Sends each user their own content, with the same number of queries for any number of users. Skips deactivated users. */
+export async function notifyUsers(
   trx: Knex.Transaction,
-  recipients: UserRow[],
-  content: NotificationContent,
+  contentByUserId: Map<string, NotificationContent>,
 ): Promise<void> {
-  const { type, path, now, getText } = content;
-  for (const { id: userId, companyId, language } of recipients) {
-    const id = randomUUID();
-    const { title, body } = getText(language);
+  const recipients = await trx('users')
+    .whereIn('id', [...contentByUserId.keys()])
+    .where({ active: true })
+    .select('id', 'companyId', 'language');
+  if (recipients.length === 0) return;
+
+  const rows = [...contentByUserId].flatMap(([userId, { type, path, now, getText }]) => {
+    const recipient = recipients.find(({ id }) => id === userId);
+    if (!recipient) return [];
+    const { title, body } = getText(recipient.language);
     const text = { title: truncateText(title), body: truncateText(body) };
-    await trx('notifications').insert({ id, companyId, userId, type, path, ...text, createdAt: now.toISOString() });
-    await enqueueJob(trx, 'pushNotification', { id });
-    await enqueueJob(trx, 'mailNotification', { id }, DELIVERY_TIMEOUT_MS);
-  }
+    return {
+      id: randomUUID(),
+      companyId: recipient.companyId,
+      userId,
+      type,
+      path,
+      ...text,
+      createdAt: now.toISOString(),
+    };
+  });
+  await trx('notifications').insert(rows);
+
+  const payloads = rows.map(({ id }) => ({ id }));
+  await enqueueJobs(trx, 'pushNotification', payloads);
+  await enqueueJobs(trx, 'mailNotification', payloads, DELIVERY_TIMEOUT_MS);
 }
 
-/** Does nothing for a deactivated user. */
-export async function notifyUser(trx: Knex.Transaction, userId: string, content: NotificationContent): Promise<void> {
-  await insertNotifications(trx, await trx('users').where({ id: userId, active: true }), content);
+export function notifyUser(trx: Knex.Transaction, userId: string, content: NotificationContent): Promise<void> {
+  return notifyUsers(trx, new Map([[userId, content]]));
 }
 
 /** Notifies the owner and each office user who can sign in. */
@@ -51,9 +66,10 @@ export async function notifyOffice(
   companyId: string,
   content: NotificationContent,
 ): Promise<void> {
-  const recipients = await trx('users')
-    .where({ companyId, active: true })
+  const userIds = await trx('users')
+    .where({ companyId })
     .whereNot({ role: 'worker' })
-    .whereNotNull('passwordHash');
-  await insertNotifications(trx, recipients, content);
+    .whereNotNull('passwordHash')
+    .pluck('id');
+  await notifyUsers(trx, new Map(userIds.map((userId) => [userId, content])));
 }

@@ -22,13 +22,19 @@ export async function listNotifications(database: Knex, actor: Actor, query: Pag
 
 export async function getNotificationSummary(database: Knex, actor: Actor): Promise<NotificationSummary> {
   const unreadFilter = { ...getRecipientFilter(actor), readAt: null };
-  const unreadTotal = await database('notifications').where(unreadFilter).count({ count: '*' }).first();
+  const { unreadCount } = await database('notifications')
+    .where(unreadFilter)
+    .count({ unreadCount: '*' })
+    .options({ name: 'countUnreadNotifications' })
+    .first<{ unreadCount: number }>();
+  if (unreadCount === 0) return { unreadCount, undelivered: [] };
+
   const undeliveredRows = await database('notifications')
     .where({ ...unreadFilter, deliveredAt: null })
     .where('createdAt', '>', toIsoString(actor.now.getTime() - MAX_UNDELIVERED_AGE_MS))
     .orderBy('sequence')
     .limit(UNDELIVERED_BATCH_SIZE);
-  return { unreadCount: Number(unreadTotal?.count), undelivered: undeliveredRows.map(toNotification) };
+  return { unreadCount, undelivered: undeliveredRows.map(toNotification) };
 }
 
 export async function markNotificationsDelivered(database: Knex, actor: Actor, ids: string[]): Promise<void> {

@@ -12,10 +12,9 @@ import { compact, keyBy, omit } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
 import { toPayStatementSummary, type NewPayStatementRow } from '../../models/payStatement';
-import type { UserRow } from '../../models/user';
 import type { Actor } from '../auth/Actor';
-import { lockUser } from '../users/userQueries';
-import { notifyPayee } from './payStatementMessages';
+import { lockUser, lockUsers } from '../users/userQueries';
+import { notifyPayees } from './payStatementMessages';
 import { getPayStatement, getPayStatementRow } from './payStatementQueries';
 import { previewPayStatements } from './previewPayStatements';
 
@@ -49,10 +48,8 @@ export async function issuePayRun(
   { payees, ...dates }: PayRunInput,
 ): Promise<PayStatementSummary[]> {
   const payeesByUser = keyBy(payees, (payee) => payee.userId);
-  // Locking in id order keeps two concurrent runs from deadlocking.
-  const userIds = Object.keys(payeesByUser).sort();
-  const users: UserRow[] = [];
-  for (const userId of userIds) users.push(await lockUser(trx, actor.companyId, userId));
+  const userIds = Object.keys(payeesByUser);
+  const users = await lockUsers(trx, actor.companyId, userIds);
 
   const retriedRows = await trx('payStatements')
     .where(dates)
@@ -67,7 +64,7 @@ export async function issuePayRun(
   const newRows = await trx('payStatements')
     .insert(previews.map((preview) => buildRow(actor, preview, payeesByUser[preview.userId]?.id)))
     .returning('*');
-  for (const row of newRows) await notifyPayee(trx, row, actor.now);
+  await notifyPayees(trx, newRows, actor.now);
   return [...retriedRows, ...newRows].map(toPayStatementSummary);
 }
 
@@ -88,6 +85,6 @@ export async function voidPayStatement(trx: Knex.Transaction, actor: Actor, id: 
     .where({ id, voidedAt: null })
     .update({ voidedAt: actor.now.toISOString() })
     .returning('*');
-  if (voidedRow) await notifyPayee(trx, voidedRow, actor.now);
+  if (voidedRow) await notifyPayees(trx, [voidedRow], actor.now);
   return getPayStatement(trx, actor, id);
 }

@@ -11,7 +11,7 @@ import type { PayStatementRow } from '../../models/payStatement';
 import { getMailBrand } from '../companies/branding';
 import { enqueueDocumentMail } from '../mail/mailDeliveries';
 import { renderMail } from '../mail/renderMail';
-import { notifyUser } from '../notifications/createNotifications';
+import { notifyUsers, type NotificationContent } from '../notifications/createNotifications';
 import { getUserRow } from '../users/userQueries';
 import { renderPayStatementPdf } from './renderPayStatementPdf';
 
@@ -32,23 +32,37 @@ function getTitle(statement: PayStatementRow, language: Language): string {
   return MESSAGES[language][statement.voidedAt ? 'voided' : 'issued'];
 }
 
-/** Tells the worker that `statement` was issued or voided. A deactivated worker cannot sign in, and gets an email. */
-export async function notifyPayee(trx: Knex.Transaction, statement: PayStatementRow, now: Date): Promise<void> {
-  const { id, companyId, userId, totalCents, voidedAt } = statement;
-  const { active, email } = await getUserRow(trx, companyId, userId);
-  const path = `/pay-statements/${id}`;
-  if (!active) {
-    return enqueueDocumentMail(trx, 'sendPayStatement', { companyId, documentId: id, path, recipient: email }, now);
-  }
-  return notifyUser(trx, userId, {
-    type: voidedAt ? 'pay_statement_voided' : 'pay_statement_issued',
-    path,
+function buildNotification(statement: PayStatementRow, now: Date): NotificationContent {
+  return {
+    type: statement.voidedAt ? 'pay_statement_voided' : 'pay_statement_issued',
+    path: `/pay-statements/${statement.id}`,
     now,
     getText: (language) => ({
       title: getTitle(statement, language),
-      body: `${formatDateRange(getStatementPeriod(statement), language)} · ${formatMoney(totalCents)}`,
+      body: `${formatDateRange(getStatementPeriod(statement), language)} · ${formatMoney(statement.totalCents)}`,
     }),
-  });
+  };
+}
+
+/**
+ * Tells each worker that their statement was issued or voided; `statements` holds at most one for each.
+ * A deactivated worker cannot sign in, and gets an email.
+ */
+export async function notifyPayees(trx: Knex.Transaction, statements: PayStatementRow[], now: Date): Promise<void> {
+  await notifyUsers(trx, new Map(statements.map((statement) => [statement.userId, buildNotification(statement, now)])));
+
+  const deactivatedUsers = await trx('users')
+    .whereIn(
+      'id',
+      statements.map(({ userId }) => userId),
+    )
+    .where({ active: false });
+  for (const { id, companyId, userId } of statements) {
+    const recipient = deactivatedUsers.find((user) => user.id === userId)?.email;
+    if (!recipient) continue;
+    const delivery = { companyId, documentId: id, path: `/pay-statements/${id}`, recipient };
+    await enqueueDocumentMail(trx, 'sendPayStatement', delivery, now);
+  }
 }
 
 export async function buildPayStatementMail(

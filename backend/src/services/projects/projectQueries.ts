@@ -1,19 +1,32 @@
 import { calculateMargin } from '@finish-tally/core/jobCost';
 import { sumLaborCosts } from '@finish-tally/core/pricing/laborTotals';
-import type { Project, ProjectListQuery, ProjectPage } from '@finish-tally/core/schemas/project';
+import {
+  projectPatchSchema,
+  type Project,
+  type ProjectListQuery,
+  type ProjectPage,
+} from '@finish-tally/core/schemas/project';
+import { pick } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { applySearch } from '../../database/applySearch';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
 import type { LaborCostRow } from '../../models/laborCost';
-import type { ProjectRow } from '../../models/project';
 import type { Actor } from '../auth/Actor';
 import { priceOpenEntries } from '../laborCosts/priceOpenEntries';
 
-interface ProjectCostRow
-  extends
-    ProjectRow,
-    Pick<Project, 'clientName' | 'changeOrdersCents' | 'materialsCostCents' | 'laborMs' | 'unpricedMs'> {
+/** The fields that a Project shares with its row. */
+const STORED_FIELDS = [
+  'id',
+  'isBuiltIn',
+  'isContractLocked',
+  'createdAt',
+  ...projectPatchSchema.keyof().options,
+] as const;
+const STORED_COLUMNS = STORED_FIELDS.map((field) => `projects.${field}`);
+const COPIED_FIELDS = [...STORED_FIELDS, 'clientName', 'changeOrdersCents', 'materialsCostCents'] as const;
+
+interface ProjectCostRow extends Pick<Project, (typeof COPIED_FIELDS)[number] | 'laborMs' | 'unpricedMs'> {
   storedLaborCents: number;
   laborBurdenPct: number;
 }
@@ -46,7 +59,7 @@ function selectCosts(query: Knex.QueryBuilder): Knex.QueryBuilder {
     .join('companies', 'companies.id', 'projects.companyId')
     .joinRaw(COST_JOINS)
     .select(
-      'projects.*',
+      ...STORED_COLUMNS,
       'clients.name as clientName',
       'companies.laborBurdenPct',
       'labor.*',
@@ -56,28 +69,21 @@ function selectCosts(query: Knex.QueryBuilder): Knex.QueryBuilder {
 }
 
 function toProject(row: ProjectCostRow, openCosts: LaborCostRow[]): Project {
-  const { companyId, closedAt, storedLaborCents, laborBurdenPct, ...fields } = row;
+  const { storedLaborCents, materialsCostCents, laborBurdenPct } = row;
   const openLabor = sumLaborCosts(openCosts.filter((cost) => cost.projectId === row.id));
   const contractValueCents = row.contractBaseCents + row.changeOrdersCents;
   const laborCostCents = row.openingLaborCents + storedLaborCents + openLabor.costCents;
-  return {
-    ...fields,
-    contractValueCents,
-    laborCostCents,
-    laborMs: row.laborMs + openLabor.durationMs,
-    unpricedMs: row.unpricedMs + openLabor.unpricedMs,
-    ...calculateMargin({
-      contractValueCents,
-      laborCostCents,
-      materialsCostCents: row.materialsCostCents,
-      laborBurdenPct,
-    }),
-  };
+  const laborMs = row.laborMs + openLabor.durationMs;
+  const unpricedMs = row.unpricedMs + openLabor.unpricedMs;
+  const margin = calculateMargin({ contractValueCents, laborCostCents, materialsCostCents, laborBurdenPct });
+  // Object rest and spread would take a third of the list's running time.
+  return Object.assign(pick(row, COPIED_FIELDS), { contractValueCents, laborCostCents, laborMs, unpricedMs }, margin);
 }
 
 export async function getProject(database: Knex, actor: Actor, id: string): Promise<Project> {
   const row = await selectCosts(queryProjects(database, actor.companyId))
     .where('projects.id', id)
+    .options({ name: 'getProject' })
     .first<ProjectCostRow | undefined>();
   if (!row) throw new NotFoundError('Project', id);
   return toProject(row, await priceOpenEntries(database, actor, { projectId: id }));
@@ -95,12 +101,13 @@ export async function listProjectsByIds(database: Knex, actor: Actor, ids: strin
 export async function listProjects(database: Knex, actor: Actor, filter: ProjectListQuery): Promise<ProjectPage> {
   const query = selectCosts(queryProjects(database, actor.companyId, filter.search));
   if (filter.status) query.where('projects.status', filter.status);
-  const page = await fetchPage<ProjectCostRow>(query, filter, { table: 'projects', sortKey: 'createdAt' });
+  const [page, { totalCount, closedCount }] = await Promise.all([
+    fetchPage<ProjectCostRow>(query, filter, { table: 'projects', sortKey: 'createdAt' }),
+    queryProjects(database, actor.companyId, filter.search)
+      .count({ totalCount: '*', closedCount: 'closedAt' })
+      .first<{ totalCount: number; closedCount: number }>(),
+  ]);
   const openCosts = await priceOpenEntries(database, actor);
-
-  const { totalCount, closedCount } = await queryProjects(database, actor.companyId, filter.search)
-    .count({ totalCount: '*', closedCount: 'closedAt' })
-    .first<{ totalCount: number; closedCount: number }>();
   return {
     ...page,
     items: page.items.map((row) => toProject(row, openCosts)),

@@ -25,5 +25,6 @@ export function listProjectOptions(
   return database('projects')
     .where({ ...filter, companyId })
     .orderByRaw('status, is_built_in, lower(name)')
-    .select('id', 'name', 'address', 'status', 'isBuiltIn');
+    .select('id', 'name', 'address', 'status', 'isBuiltIn')
+    .options({ name: filter.status ? 'listProjectOptionsByStatus' : 'listProjectOptions' });
 }

@@ -3,17 +3,29 @@ import type { Knex } from 'knex';
 import type { Actor } from '../auth/Actor';
 import { queryReceipts } from './receiptQueries';
 
+const COUNTED_VIEWS = ['blank', 'unconfirmed', 'duplicate'] as const;
+
+interface ViewCount {
+  view: (typeof COUNTED_VIEWS)[number];
+  count: number;
+  firstId: string;
+}
+
 /** A single receipt opens directly, and several open the filtered feed. */
-async function listViewItems(
-  database: Knex,
-  actor: Actor,
-  view: 'blank' | 'unconfirmed' | 'duplicate',
-): Promise<ActionItem[]> {
-  const { count, firstId } = await queryReceipts(database, actor, { view }).first<{ count: number; firstId: string }>(
-    database.raw('count(*), min(id::text) as first_id'),
+async function listViewItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
+  const countQueries = COUNTED_VIEWS.map((view) =>
+    queryReceipts(database, actor, { view }).select(
+      database.raw('?::text as view, count(*), min(id::text) as first_id', [view]),
+    ),
   );
-  if (count === 0) return [];
-  return [{ type: `receipt_${view}`, path: count === 1 ? `/receipts/${firstId}` : `/receipts?view=${view}`, count }];
+  const viewCounts: ViewCount[] = await database.unionAll(countQueries).options({ name: 'countReceiptViews' });
+  return viewCounts
+    .filter(({ count }) => count > 0)
+    .map(({ view, count, firstId }) => ({
+      type: `receipt_${view}`,
+      path: count === 1 ? `/receipts/${firstId}` : `/receipts?view=${view}`,
+      count,
+    }));
 }
 
 async function listReimbursementItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
@@ -23,7 +35,8 @@ async function listReimbursementItems(database: Knex, actor: Actor): Promise<Act
     .havingRaw('sum(amount_cents) > 0')
     .orderBy('users.name')
     .sum({ amountCents: 'amountCents' })
-    .select<{ id: string; name: string; amountCents: number }[]>('users.id', 'users.name');
+    .select<{ id: string; name: string; amountCents: number }[]>('users.id', 'users.name')
+    .options({ name: 'listReimbursementItems' });
   return balances.map(({ id, name, amountCents }) => ({
     type: 'reimbursement_due',
     path: `/receipts?view=owed&userId=${id}`,
@@ -33,10 +46,5 @@ async function listReimbursementItems(database: Knex, actor: Actor): Promise<Act
 }
 
 export async function listReceiptActionItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
-  return [
-    ...(await listViewItems(database, actor, 'blank')),
-    ...(await listViewItems(database, actor, 'unconfirmed')),
-    ...(await listViewItems(database, actor, 'duplicate')),
-    ...(await listReimbursementItems(database, actor)),
-  ];
+  return [...(await listViewItems(database, actor)), ...(await listReimbursementItems(database, actor))];
 }

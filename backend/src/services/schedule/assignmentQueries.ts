@@ -33,6 +33,7 @@ export async function getSchedule(database: Knex, actor: Actor): Promise<Schedul
   const assignments = await selectAssignments(database, actor)
     .where('userId', actor.userId)
     .where('date', '>=', getToday(actor))
-    .limit(MAX_PAGE_SIZE);
+    .limit(MAX_PAGE_SIZE)
+    .options({ name: `getSchedule:${actor.role}` });
   return { ...toSinglePage(assignments), timeZone: actor.company.timeZone, language: actor.language };
 }

@@ -3,7 +3,7 @@ import type { Assignment } from '@finish-tally/core/schemas/assignment';
 import { compact, difference, groupBy, uniq } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { getToday, type Actor } from '../auth/Actor';
-import { notifyUser } from '../notifications/createNotifications';
+import { notifyUsers, type NotificationContent } from '../notifications/createNotifications';
 
 /** An edit removes the previous version of an assignment and adds the new one. */
 interface ScheduleChange {
@@ -71,15 +71,16 @@ export async function notifyScheduleChange(
   const needsNotification = ({ userId, date }: Assignment): boolean => userId !== actor.userId && date >= today;
   const recipientIds = uniq([...added, ...removed].filter(needsNotification).map(({ userId }) => userId));
 
-  for (const recipientId of recipientIds) {
+  function buildContent(recipientId: string): NotificationContent {
     const isForRecipient = (assignment: Assignment): boolean =>
       assignment.userId === recipientId && needsNotification(assignment);
     const change = { added: added.filter(isForRecipient), removed: removed.filter(isForRecipient) };
-    await notifyUser(trx, recipientId, {
+    return {
       type: 'schedule_changed',
       path: '/schedule',
       now: actor.now,
       getText: (language) => describeChange(change, language),
-    });
+    };
   }
+  await notifyUsers(trx, new Map(recipientIds.map((recipientId) => [recipientId, buildContent(recipientId)])));
 }

@@ -9,18 +9,10 @@ import { lockUser } from '../users/userQueries';
 import { getClockEntry, getClockEntryColumns } from './clockEntries';
 import { insertClockIn } from './insertClockIn';
 import { assertEndAfterStart, createOverlapError, listOverlappingEntries, type ClosedInterval } from './timeEntryRules';
+import { updateUploadedEntry, type ClosingColumns } from './updateUploadedEntry';
 import { assertDeviceClockPlausible, assertNewUploadAllowed, isReviewNeeded, isTooOld } from './uploadRules';
 
-const STORED_ENTRY_COLUMNS = [
-  'userId',
-  'projectId',
-  'clockIn',
-  'clockOut',
-  'inLat',
-  'outLat',
-  'isNoteEdited',
-  'deletedAt',
-] as const;
+const STORED_ENTRY_COLUMNS = ['userId', 'projectId', 'clockIn', 'clockOut', 'deletedAt'] as const;
 type StoredEntry = Pick<TimeEntryRow, (typeof STORED_ENTRY_COLUMNS)[number]>;
 
 /** An entry that another phone left open is no obstacle: its own clock-out is checked when it arrives. */
@@ -34,10 +26,9 @@ async function findClosedOverlap(
   return entries.find((entry) => entry.clockOut !== null);
 }
 
-/** Runs an insert or update of one entry, and resolves to the entry as written. */
-async function writeEntry(trx: Knex.Transaction, write: Knex.QueryBuilder): Promise<ClockEntry> {
-  const [entry] = await write.returning<ClockEntry[]>(getClockEntryColumns(trx));
-  if (!entry) throw new Error('The write to time_entries returned no row');
+async function insertRow(trx: Knex.Transaction, row: Partial<TimeEntryRow>): Promise<ClockEntry> {
+  const [entry] = await trx('timeEntries').insert(row).returning<ClockEntry[]>(getClockEntryColumns(trx));
+  if (!entry) throw new Error(`The insert of time entry ${row.id} returned no row`);
   return entry;
 }
 
@@ -45,7 +36,7 @@ async function insertEntry(trx: Knex.Transaction, actor: Actor, upload: TimeEntr
   await assertNewUploadAllowed(trx, actor, upload);
   const { companyId, userId } = actor;
   const row = { ...upload, companyId, userId, syncedAt: actor.now.toISOString() };
-  if (!upload.clockOut) return writeEntry(trx, trx('timeEntries').insert({ ...row, needsReview: false }));
+  if (!upload.clockOut) return insertRow(trx, { ...row, needsReview: false });
 
   const interval = { clockIn: upload.clockIn, clockOut: upload.clockOut };
   assertEndAfterStart(interval);
@@ -53,19 +44,9 @@ async function insertEntry(trx: Knex.Transaction, actor: Actor, upload: TimeEntr
   if (overlappingEntry) throw createOverlapError(overlappingEntry);
 
   const needsReview = isReviewNeeded(actor, upload, interval);
-  const entry = await writeEntry(trx, trx('timeEntries').insert({ ...row, needsReview }));
+  const entry = await insertRow(trx, { ...row, needsReview });
   await repriceLabor(trx, userId, interval.clockIn, interval.clockOut);
   return entry;
-}
-
-/** Coordinates are filled in once, and the note stays as the office left it. */
-function getMissingDetails(entry: StoredEntry, upload: TimeEntryUpload): Partial<TimeEntryRow> {
-  const { inLat, inLng, locAccuracyM, outLat, outLng, outAccuracyM, note } = upload;
-  return {
-    ...(entry.inLat === null && { inLat, inLng, locAccuracyM }),
-    ...(entry.outLat === null && { outLat, outLng, outAccuracyM }),
-    ...(!entry.isNoteEdited && { note }),
-  };
 }
 
 async function completeEntry(
@@ -75,14 +56,11 @@ async function completeEntry(
   upload: TimeEntryUpload,
 ): Promise<ClockEntry> {
   const { id, clockOut, endedForLunch } = upload;
-  const now = actor.now.toISOString();
-  const updateEntry = (changes?: Partial<TimeEntryRow>): Promise<ClockEntry> =>
-    writeEntry(
-      trx,
-      trx('timeEntries')
-        .where({ id })
-        .update({ ...getMissingDetails(stored, upload), ...changes, syncedAt: now }),
-    );
+  async function updateEntry(closing?: ClosingColumns): Promise<ClockEntry> {
+    const entry = await updateUploadedEntry(trx, actor, upload, closing);
+    if (!entry) throw new NotFoundError('TimeEntry', id);
+    return entry;
+  }
   if (stored.clockOut !== null || !clockOut) return updateEntry();
 
   const interval = { clockIn: stored.clockIn, clockOut };
@@ -91,7 +69,7 @@ async function completeEntry(
   if (await findClosedOverlap(trx, actor, id, interval)) {
     const request = { ...interval, id, projectId: stored.projectId, reason: upload.note, isFromOverlap: true };
     await insertCorrectionRequest(trx, actor, request);
-    return updateEntry({ clockOut, deletedAt: now });
+    return updateEntry({ clockOut, deletedAt: actor.now.toISOString() });
   }
 
   const entry = await updateEntry({ clockOut, endedForLunch, needsReview: isReviewNeeded(actor, upload, interval) });
@@ -113,12 +91,24 @@ async function applyUpload(trx: Knex.Transaction, actor: Actor, upload: TimeEntr
 }
 
 /**
+ * The morning's uploads change no cost, so they need no transaction. A phone sends the tap first and its location
+ * afterwards. Resolves to undefined, with nothing written, in every other case.
+ */
+async function storeOpenUpload(database: Knex, actor: Actor, upload: TimeEntryUpload): Promise<ClockEntry | undefined> {
+  const hasLocation = typeof upload.inLat === 'number';
+  const locatedEntry = hasLocation ? await updateUploadedEntry(database, actor, upload) : undefined;
+  if (locatedEntry) return locatedEntry;
+
+  const isOrdinaryClockIn = !actor.deactivatedAt && !isTooOld(upload.clockIn, actor.now);
+  return isOrdinaryClockIn ? insertClockIn(database, actor, upload) : undefined;
+}
+
+/**
  * Stores the clock's latest state of an entry. For a known id it only adds what is missing, so a retry
  * can never reopen an entry, recreate a deleted one or undo an office edit.
  */
 export async function uploadTimeEntry(database: Knex, actor: Actor, upload: TimeEntryUpload): Promise<ClockEntry> {
   assertDeviceClockPlausible(upload, actor.now);
-  const isOrdinaryClockIn = !upload.clockOut && !actor.deactivatedAt && !isTooOld(upload.clockIn, actor.now);
-  const openedEntry = isOrdinaryClockIn ? await insertClockIn(database, actor, upload) : undefined;
-  return openedEntry ?? database.transaction((trx) => applyUpload(trx, actor, upload));
+  const openEntry = upload.clockOut ? undefined : await storeOpenUpload(database, actor, upload);
+  return openEntry ?? database.transaction((trx) => applyUpload(trx, actor, upload));
 }

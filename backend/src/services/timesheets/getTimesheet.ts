@@ -9,9 +9,10 @@ import {
 } from '@finish-tally/core/schemas/timesheet';
 import { groupBy, orderBy, sumBy } from 'es-toolkit';
 import type { Knex } from 'knex';
+import type { UserRow } from '../../models/user';
 import type { Actor } from '../auth/Actor';
 import { priceOpenEntries } from '../laborCosts/priceOpenEntries';
-import { getFilterConditions, sumPeriodCosts, type DailyCost } from './periodCosts';
+import { sumPeriodCosts, type DailyCost } from './periodCosts';
 import { countFlags, type FlagCount } from './timesheetFlags';
 
 function buildDays(dates: LocalDate[], costs: DailyCost[] = [], flagCounts: FlagCount[] = []): TimesheetDay[] {
@@ -35,20 +36,34 @@ async function sumByProject(database: Knex, costs: DailyCost[]): Promise<Timeshe
   return orderBy(totals, ['durationMs', 'name'], ['desc', 'asc']);
 }
 
-/** Has a row for everyone with time or a flag in the period and, without a project filter, for each active worker. */
+function listUsers(database: Knex, companyId: string): Promise<Pick<UserRow, 'id' | 'name' | 'role' | 'active'>[]> {
+  return database('users')
+    .where({ companyId })
+    .orderByRaw('lower(name)')
+    .select('id', 'name', 'role', 'active')
+    .options({ name: 'listTimesheetUsers' });
+}
+
+/**
+ * Has a row for everyone with time or a flag in the period and, without a project filter, for each active worker.
+ * With `isLive`, open entries count up to now.
+ */
 export async function getTimesheet(
   database: Knex,
   actor: Actor,
   query: TimesheetQuery,
-  openCosts: DailyCost[] = [],
+  { isLive = false } = {},
 ): Promise<Timesheet> {
   const { companyId } = actor;
-  const storedCosts = await sumPeriodCosts(database, companyId, query, ['userId', 'projectId', 'date']);
-  const costs = [...storedCosts, ...openCosts];
-  const flagCounts = await countFlags(database, actor, query);
-  const users = await database('users')
-    .where({ companyId, ...(query.userId && { id: query.userId }) })
-    .orderByRaw('lower(name)');
+  const [storedCosts, flagCounts, companyUsers] = await Promise.all([
+    sumPeriodCosts(database, companyId, query, ['userId', 'projectId', 'date']),
+    countFlags(database, actor, query),
+    listUsers(database, companyId),
+  ]);
+  // Reading the stored costs first means that an entry which closes meanwhile is never counted twice.
+  const openCosts = isLive ? await priceOpenEntries(database, actor, query) : [];
+  const costs = [...storedCosts, ...openCosts.filter(({ date }) => date >= query.from && date <= query.to)];
+  const users = companyUsers.filter(({ id }) => !query.userId || id === query.userId);
 
   const dates = listDates(query);
   const costsByUser = groupBy(costs, ({ userId }) => userId);
@@ -73,11 +88,4 @@ export async function getTimesheet(
     pendingRequestCount: sumFlag('pendingRequest'),
     needsReviewCount: sumFlag('needsReview'),
   };
-}
-
-/** Counts open entries up to now. */
-export async function getLiveTimesheet(database: Knex, actor: Actor, query: TimesheetQuery): Promise<Timesheet> {
-  const openCosts = await priceOpenEntries(database, actor, getFilterConditions(query));
-  const periodCosts = openCosts.filter(({ date }) => date >= query.from && date <= query.to);
-  return getTimesheet(database, actor, query, periodCosts);
 }

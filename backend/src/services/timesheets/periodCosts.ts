@@ -11,6 +11,11 @@ export function getFilterConditions({ userId, projectId }: TimesheetFilter): Tim
   return { ...(userId && { userId }), ...(projectId && { projectId }) };
 }
 
+/** Each combination of filters has its own SQL, so it needs its own prepared statement. */
+export function getStatementName(prefix: string, filter: TimesheetFilter): string {
+  return [prefix, ...Object.keys(getFilterConditions(filter))].join(':');
+}
+
 export function queryPeriodCosts(database: Knex, companyId: string, query: TimesheetQuery): Knex.QueryBuilder {
   return database('laborCosts')
     .where({ companyId, ...getFilterConditions(query) })
@@ -29,5 +34,6 @@ export function sumPeriodCosts<Key extends keyof LaborCostRow>(
     .groupByRaw('cost_cents is null')
     .sum({ regularMs: 'regularMs', overtimeMs: 'overtimeMs', doubleTimeMs: 'doubleTimeMs', costCents: 'costCents' })
     .select(keys)
+    .options({ name: getStatementName(`sumPeriodCosts(${keys.join()})`, query) })
     .then((rows: CostSum<Key>[]) => rows);
 }

@@ -3,7 +3,7 @@ import type { TimesheetFlag, TimesheetQuery } from '@finish-tally/core/schemas/t
 import type { Knex } from 'knex';
 import type { Actor } from '../auth/Actor';
 import { getPeriodBounds } from '../payStatements/PayScope';
-import { getFilterConditions } from './periodCosts';
+import { getFilterConditions, getStatementName } from './periodCosts';
 
 /** `count` entries or requests have `flag` on the worker's clock-in `date`. */
 export interface FlagCount {
@@ -25,7 +25,7 @@ const ENTRY_FLAGS_JOIN = `
     ('noLocation', ${MISSING_LOCATION_SQL})
   ) flags (flag, is_set) on is_set`;
 
-export async function countFlags(database: Knex, actor: Actor, query: TimesheetQuery): Promise<FlagCount[]> {
+export function countFlags(database: Knex, actor: Actor, query: TimesheetQuery): Promise<FlagCount[]> {
   const { timeZone } = actor.company;
   const { start, end } = getPeriodBounds(query, timeZone);
   const countByDay = (table: string): Knex.QueryBuilder =>
@@ -36,12 +36,12 @@ export async function countFlags(database: Knex, actor: Actor, query: TimesheetQ
       .groupBy('userId', 'date', 'flag')
       .select('userId', database.raw('(clock_in at time zone ?)::date as date, count(*)', [timeZone]));
 
-  const entryFlags = await countByDay('timeEntries')
+  const entryFlags = countByDay('timeEntries')
     .joinRaw(ENTRY_FLAGS_JOIN, [new Date(actor.now.getTime() - MAX_SHIFT_MS)])
     .whereNull('deletedAt')
-    .select<FlagCount[]>('flag');
-  const requestFlags = await countByDay('correctionRequests')
+    .select('flag');
+  const requestFlags = countByDay('correctionRequests')
     .where('status', 'pending')
-    .select<FlagCount[]>(database.raw("'pendingRequest' as flag"));
-  return [...entryFlags, ...requestFlags];
+    .select(database.raw("'pendingRequest' as flag"));
+  return database.unionAll([entryFlags, requestFlags]).options({ name: getStatementName('countFlags', query) });
 }

@@ -20,6 +20,14 @@ export async function lockUser(trx: Knex.Transaction, companyId: string, userId:
   return user;
 }
 
+/** Locking in id order keeps two concurrent calls from deadlocking. */
+export async function lockUsers(trx: Knex.Transaction, companyId: string, userIds: string[]): Promise<UserRow[]> {
+  const users = await trx('users').where({ companyId }).whereIn('id', userIds).orderBy('id').forNoKeyUpdate();
+  const missingId = userIds.find((userId) => !users.some(({ id }) => id === userId));
+  if (missingId) throw new NotFoundError('User', missingId);
+  return users;
+}
+
 function getCurrentRateCents(actor: Actor, rates: PayRateRow[] = []): number | null {
   return findEffectiveRate(rates, getToday(actor))?.hourlyRateCents ?? null;
 }
