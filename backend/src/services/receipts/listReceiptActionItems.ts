@@ -18,7 +18,10 @@ async function listViewItems(database: Knex, actor: Actor): Promise<ActionItem[]
       database.raw('?::text as view, count(*), min(id::text) as first_id', [view]),
     ),
   );
-  const viewCounts: ViewCount[] = await database.unionAll(countQueries).options({ name: 'countReceiptViews' });
+  const viewCounts = await database
+    .queryBuilder<ViewCount, ViewCount[]>()
+    .unionAll(countQueries)
+    .options({ name: 'countReceiptViews' });
   return viewCounts
     .filter(({ count }) => count > 0)
     .map(({ view, count, firstId }) => ({
