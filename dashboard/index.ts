@@ -1,6 +1,7 @@
 import type { Appearance } from '@finish-tally/frontend/src/AppRoot';
 import { createApp } from '@finish-tally/frontend/src/createApp';
 import { registerRootComponent } from 'expo';
+import { z } from 'zod';
 import { payApplicationRoutes } from './src/routes/payApplicationRoutes';
 import { payrollRoutes } from './src/routes/payrollRoutes';
 import { createBrowserServices } from './src/services/createBrowserServices';
@@ -14,6 +15,9 @@ function updateDocument({ language, isDark }: Appearance): void {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
 }
+
+// The content security policy forbids `new Function`, with which zod compiles schemas.
+z.config({ jitless: true });
 
 const services = createBrowserServices(window.location.origin, { kind: 'cookie', openSignInPage });
 const app = createApp(services, {

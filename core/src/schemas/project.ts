@@ -11,8 +11,7 @@ import {
 } from './fields';
 import { createPageSchema, pageQuerySchema } from './page';
 
-const projectStatusSchema = z.enum(['active', 'closed']);
-export type ProjectStatus = z.infer<typeof projectStatusSchema>;
+export const projectStatusSchema = z.enum(['active', 'closed']);
 
 /** The part of a project that a worker may see. */
 export const projectOptionSchema = z.object({

@@ -1,6 +1,17 @@
-import { useLinkTo, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  LinkingContext,
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useCallback } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { use, useCallback } from 'react';
+import { SECTION_ICONS } from '../constants/sections';
 import { useServices } from '../contexts/AppContext';
 import type { StackParams } from '../navigation/appRoutes';
 
@@ -12,9 +23,29 @@ export function useRouteParams<Name extends keyof StackParams>(): RouteProp<Stac
   return useRoute<RouteProp<StackParams, Name>>().params;
 }
 
-/** Opens a screen by its in-app path, such as `/projects` or a path from a notification. */
+/**
+ * Opens a screen by its in-app path, such as `/projects` or a path from a notification. `useLinkTo` is unsuitable: its
+ * nested params bypass `useDiscardGuard`, and it reuses a mounted screen, form state included, for another entity.
+ */
 export function useOpenPath(): (path: string) => void {
   const { basePath } = useServices();
-  const linkTo = useLinkTo();
-  return useCallback((path) => linkTo(basePath + path), [linkTo, basePath]);
+  const container = use(NavigationContainerRefContext);
+  const linkingConfig = use(LinkingContext).options?.config;
+
+  return useCallback(
+    (path) => {
+      const state = getStateFromPath(basePath + path, linkingConfig);
+      const route = state && findFocusedRoute(state);
+      if (!route) throw new Error(`path (${path}) matches no screen`);
+
+      const { name, params } = route;
+      const currentRoute = container?.getCurrentRoute();
+      if (name in SECTION_ICONS) {
+        container?.dispatch(StackActions.popTo('Sections', { screen: name, params }));
+      } else if (name !== currentRoute?.name || !isEqual(params, currentRoute.params)) {
+        container?.dispatch(StackActions.push(name, params));
+      }
+    },
+    [basePath, container, linkingConfig],
+  );
 }

@@ -4,6 +4,7 @@ import { userPatchSchema, userSchema, type UserPatch } from '@finish-tally/core/
 import { Button } from '@finish-tally/frontend/src/components/basics/Button';
 import { TextField } from '@finish-tally/frontend/src/components/forms/TextField';
 import { Sheet } from '@finish-tally/frontend/src/components/modals/Sheet';
+import { FormSubmitContext } from '@finish-tally/frontend/src/contexts/FormSubmitContext';
 import { useSession } from '@finish-tally/frontend/src/contexts/SessionContext';
 import { useAction } from '@finish-tally/frontend/src/hooks/useAction';
 import { useSchemaForm } from '@finish-tally/frontend/src/hooks/useSchemaForm';
@@ -26,18 +27,16 @@ export function PayrollNameSheet({ row, onClose }: { row: GustoRow; onClose: () 
     successMessage: t('common.saved'),
     onSuccess: onClose,
   });
+  const submitForm = handleSubmit(saveName.run);
 
   return (
     <Sheet title={row.userName} onClose={onClose}>
-      <TextField control={control} name="payrollFirstName" label={t('gusto.firstName')} />
-      <TextField control={control} name="payrollLastName" label={t('gusto.lastName')} />
-      <TextField control={control} name="payrollId" label={t('gusto.payrollId')} />
-      <Button
-        label={t('common.save')}
-        disabled={isReadOnly}
-        isLoading={saveName.isPending}
-        onPress={handleSubmit(saveName.run)}
-      />
+      <FormSubmitContext value={isReadOnly ? undefined : submitForm}>
+        <TextField control={control} name="payrollFirstName" label={t('gusto.firstName')} />
+        <TextField control={control} name="payrollLastName" label={t('gusto.lastName')} />
+        <TextField control={control} name="payrollId" label={t('gusto.payrollId')} />
+      </FormSubmitContext>
+      <Button label={t('common.save')} disabled={isReadOnly} isLoading={saveName.isPending} onPress={submitForm} />
     </Sheet>
   );
 }

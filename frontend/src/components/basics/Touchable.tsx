@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import type { AccessibilityProps, NativeSyntheticEvent, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 interface TouchableProps extends AccessibilityProps {
@@ -10,9 +10,17 @@ interface TouchableProps extends AccessibilityProps {
 }
 
 /** A pressable area with press and hover feedback, clipped to its border radius. `onPress` receives no event. */
-export function Touchable({ onPress, children, ...props }: TouchableProps): ReactElement {
+export function Touchable({ role = 'button', onPress, children, ...props }: TouchableProps): ReactElement {
+  function pressOnSpace(event: NativeSyntheticEvent<{ key: string }>): void {
+    if (event.nativeEvent.key !== ' ' || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    onPress();
+  }
+  // Pressable handles the Space key for the button role only.
+  const keyboardProps = role === 'button' || props.disabled ? {} : { onKeyDown: pressOnSpace };
+
   return (
-    <TouchableRipple role="button" borderless onPress={() => onPress()} {...props}>
+    <TouchableRipple role={role} borderless onPress={() => onPress()} {...keyboardProps} {...props}>
       <>{children}</>
     </TouchableRipple>
   );

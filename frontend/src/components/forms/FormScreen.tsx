@@ -3,9 +3,11 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../contexts/FeedbackContext';
+import { FormSubmitContext } from '../../contexts/FormSubmitContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { Button } from '../basics/Button';
 import { Screen, type ScreenProps } from '../layouts/Screen';
 import { ErrorNotice } from '../states/ErrorNotice';
@@ -39,6 +41,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
+  const isDesktop = useIsDesktop();
   const { isReadOnly } = useSession();
   const { showSnackbar } = useFeedback();
   const { isDirty, errors } = useFormState({ control: form.control });
@@ -56,6 +59,11 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
   // Leaving happens in an effect, after the render that lifts the discard guard.
   useEffect(() => finishSubmission(), [isSaved]);
 
+  const isDisabled = isReadOnly && !isAllowedWhenLapsed;
+  const submitForm = form.handleSubmit((values) => submission.mutate(values));
+  // On a phone, the return key only dismisses the keyboard.
+  const submitsOnEnter = isDesktop && !isDisabled && !submission.isPending;
+
   const footer = (
     <>
       {summary}
@@ -67,14 +75,16 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
       <Button
         label={submitLabel ?? t('common.save')}
         isLoading={submission.isPending}
-        disabled={isReadOnly && !isAllowedWhenLapsed}
-        onPress={form.handleSubmit((values) => submission.mutate(values))}
+        disabled={isDisabled}
+        onPress={submitForm}
       />
     </>
   );
   return (
     <Screen isNarrow {...screen}>
-      <FormContent footer={footer}>{children}</FormContent>
+      <FormSubmitContext value={submitsOnEnter ? submitForm : undefined}>
+        <FormContent footer={footer}>{children}</FormContent>
+      </FormSubmitContext>
     </Screen>
   );
 }

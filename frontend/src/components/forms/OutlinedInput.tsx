@@ -1,8 +1,9 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../constants/layout';
+import { FormSubmitContext } from '../../contexts/FormSubmitContext';
 import { createThemedStyles } from '../../hooks/useColors';
 
 export interface OutlinedInputProps extends ComponentProps<typeof TextInput> {
@@ -16,12 +17,14 @@ export interface OutlinedInputProps extends ComponentProps<typeof TextInput> {
 /** Belongs on a Card or a Sheet, whose surface color shows behind its label. */
 export function OutlinedInput({ isLarge, accessory, ...props }: OutlinedInputProps): ReactElement {
   const styles = useStyles();
+  const submitForm = use(FormSubmitContext);
   return (
     <View>
       <TextInput
         mode="outlined"
         aria-label={props.label}
         maxFontSizeMultiplier={isLarge ? 1.2 : 1.5}
+        onSubmitEditing={submitForm}
         outlineStyle={styles.outline}
         style={styles.input}
         contentStyle={[

@@ -1,25 +1,26 @@
 import { MAX_NAME_LENGTH } from '@finish-tally/core/schemas/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { createThemedStyles, useColors } from '../../hooks/useColors';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 
-interface SearchBarProps {
+interface SearchBarProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   label: string;
   value: string;
   onChange: (value: string) => void;
 }
 
-export function SearchBar({ label, value, onChange }: SearchBarProps): ReactElement {
+export function SearchBar({ label, value, onChange, ...props }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.container}>
       <TextInput
+        {...props}
         role="searchbox"
         aria-label={label}
         placeholder={label}

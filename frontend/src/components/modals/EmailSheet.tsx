@@ -44,6 +44,7 @@ export function EmailSheet({ title, defaultEmail, onSend, onClose }: EmailSheetP
         label={t('mail.recipient')}
         hint={t('mail.replyHint')}
         autoFocus={!defaultEmail}
+        onSubmitEditing={submitForm}
       />
       <ErrorNotice error={submission.error} />
       <Button label={t('mail.send')} icon="send-outline" isLoading={submission.isPending} onPress={submitForm} />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING } from '../../constants/layout';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 import type { ChoiceProps } from '../lists/ChoiceChips';
@@ -32,6 +33,7 @@ export function OptionSheet<Value>({
   onCreate,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
+  const isDesktop = useIsDesktop();
   const [search, setSearch] = useState('');
   const searchText = normalizeText(search);
   const matches = options.filter((option) =>
@@ -49,11 +51,23 @@ export function OptionSheet<Value>({
     onCreate?.(search.trim());
   }
 
+  function submitSearch(): void {
+    const [firstMatch] = matches;
+    if (firstMatch && matches.length === 1) selectOption(firstMatch.value);
+    else if (!firstMatch && onCreate && isNewName) createOption();
+  }
+
   return (
     <Sheet title={label} onClose={onClose} hasOwnScroll>
       {(onCreate || options.length > MAX_OPTIONS_WITHOUT_SEARCH) && (
         <View style={styles.inset}>
-          <SearchBar label={t(onCreate ? 'forms.searchOrAdd' : 'common.search')} value={search} onChange={setSearch} />
+          <SearchBar
+            label={t(onCreate ? 'forms.searchOrAdd' : 'common.search')}
+            value={search}
+            onChange={setSearch}
+            autoFocus={isDesktop || options.length === 0}
+            onSubmitEditing={submitSearch}
+          />
         </View>
       )}
       {onCreate && isNewName && (

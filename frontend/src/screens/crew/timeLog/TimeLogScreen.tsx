@@ -1,6 +1,6 @@
-import { addDays, type LocalDate } from '@finish-tally/core/calendar';
+import { addDays } from '@finish-tally/core/calendar';
 import { dateSchema } from '@finish-tally/core/schemas/fields';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Command } from '../../../components/basics/Button';
 import { Screen } from '../../../components/layouts/Screen';
@@ -10,6 +10,7 @@ import { UnpricedNotice } from '../../../components/states/UnpricedNotice';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
 import { useUsers } from '../../../hooks/useOptions';
+import { useRouteParam } from '../../../hooks/useRouteParam';
 import { useToday } from '../../../hooks/useTime';
 import { useCompanyWeek } from '../../../hooks/useWeekCosts';
 import { PendingCorrectionRequests } from '../../corrections/PendingCorrectionRequests';
@@ -23,16 +24,14 @@ import { WeekSummary } from './WeekSummary';
 interface TimeLogScreenProps {
   title: string;
   userId: string;
-  initialDate?: string;
 }
 
-function TimeLogScreen({ title, userId, initialDate }: TimeLogScreenProps): ReactElement {
+function TimeLogScreen({ title, userId }: TimeLogScreenProps): ReactElement {
   const { t } = useTranslation();
   const { user, isOffice } = useSession();
   const navigation = useAppNavigation();
   const today = useToday();
-  const [chosenDate, setChosenDate] = useState<LocalDate | undefined>(dateSchema.safeParse(initialDate).data);
-  const date = chosenDate ?? today;
+  const [date = today, setDate] = useRouteParam('date', dateSchema);
   const week = useCompanyWeek(date);
   const query = useTimeLogWeek(userId, week);
   const pendingRequests = usePendingCorrectionRequests(userId);
@@ -50,7 +49,7 @@ function TimeLogScreen({ title, userId, initialDate }: TimeLogScreenProps): Reac
       <WeekSummary
         week={week}
         totals={query.data?.totals}
-        onStep={(direction) => setChosenDate(addDays(week.from, 7 * direction))}
+        onStep={(direction) => setDate(addDays(week.from, 7 * direction))}
       />
       <UnpricedNotice unpricedMs={query.data?.totals.unpricedMs ?? 0} />
       {isOwnLog && <RejectedEntries />}
@@ -83,14 +82,7 @@ export function OwnTimeLogScreen(): ReactElement {
 /** One person's time log, as the office sees it. */
 export function UserTimeLogScreen(): ReactElement {
   const { t } = useTranslation();
-  const { userId, date } = useRouteParams<'UserTimeLog'>();
+  const { userId } = useRouteParams<'UserTimeLog'>();
   const user = useUsers().data?.items.find(({ id }) => id === userId);
-  return (
-    <TimeLogScreen
-      key={`${userId} ${date}`}
-      title={user?.name ?? t('crew.timeLog')}
-      userId={userId}
-      initialDate={date}
-    />
-  );
+  return <TimeLogScreen title={user?.name ?? t('crew.timeLog')} userId={userId} />;
 }

@@ -2,22 +2,25 @@ import { formatMoney } from '@finish-tally/core/formatting';
 import { INVOICE_FILTERS, invoicePageSchema } from '@finish-tally/core/schemas/invoice';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { Figure } from '../../../components/basics/Figure';
 import { Screen } from '../../../components/layouts/Screen';
 import { ResponsiveList } from '../../../components/lists/ResponsiveList';
 import { Tabs } from '../../../components/navigation/Tabs';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRouteParam } from '../../../hooks/useRouteParam';
 import { BillableProjectSheet } from './BillableProjectSheet';
 import { useInvoiceListLayout } from './useInvoiceListLayout';
 
 const FILTERS = ['all', ...INVOICE_FILTERS] as const;
+const filterSchema = z.enum(FILTERS);
 
 export function InvoicesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const layout = useInvoiceListLayout('company');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [filter = 'all', setFilter] = useRouteParam('status', filterSchema);
   const status = filter === 'all' ? undefined : filter;
   const [isChoosingProject, setIsChoosingProject] = useState(false);
   const query = usePagedQuery('/invoices', invoicePageSchema, { params: { status } });

@@ -1,4 +1,4 @@
-import { projectPageSchema, type ProjectStatus } from '@finish-tally/core/schemas/project';
+import { projectPageSchema, projectStatusSchema } from '@finish-tally/core/schemas/project';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layouts/Card';
@@ -10,6 +10,7 @@ import { SearchBar } from '../../../components/lists/SearchBar';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { LIVE_REFETCH_INTERVAL_MS, usePagedQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRouteParam } from '../../../hooks/useRouteParam';
 import { ProjectCard } from './ProjectCard';
 import { useProjectColumns } from './useProjectColumns';
 
@@ -17,7 +18,7 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const columns = useProjectColumns();
-  const [status, setStatus] = useState<ProjectStatus>('active');
+  const [status = 'active', setStatus] = useRouteParam('status', projectStatusSchema);
   const [search, setSearch] = useState('');
   const query = usePagedQuery('/projects', projectPageSchema, {
     params: { status, search: search.trim() },

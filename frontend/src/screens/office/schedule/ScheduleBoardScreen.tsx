@@ -1,5 +1,6 @@
-import { addDays, getWeekday, getWeekRange, type LocalDate } from '@finish-tally/core/calendar';
-import { useState, type ReactElement } from 'react';
+import { addDays, getWeekday, getWeekRange } from '@finish-tally/core/calendar';
+import { dateSchema } from '@finish-tally/core/schemas/fields';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, type Command } from '../../../components/basics/Button';
@@ -9,6 +10,7 @@ import { PeriodStepper } from '../../../components/navigation/PeriodStepper';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
+import { useRouteParam } from '../../../hooks/useRouteParam';
 import { useToday } from '../../../hooks/useTime';
 import { BoardContent } from './BoardContent';
 import { DateStrip } from './DateStrip';
@@ -27,7 +29,7 @@ export function ScheduleBoardScreen(): ReactElement {
   const format = useFormat();
   const today = useToday();
   const isGrid = useWindowDimensions().width >= WEEK_GRID_MIN_WIDTH;
-  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const [chosenDate, setChosenDate] = useRouteParam('date', dateSchema);
   const date = chosenDate ?? today;
   // The office plans ahead, so the seven days start today and not with the company week.
   const week = getWeekRange(date, getWeekday(today));
@@ -45,7 +47,7 @@ export function ScheduleBoardScreen(): ReactElement {
   );
   const accessory = (
     <>
-      {week.from !== today && <TodayButton onPress={() => setChosenDate(null)} />}
+      {week.from !== today && <TodayButton onPress={() => setChosenDate(undefined)} />}
       {isGrid && (
         <PeriodStepper
           label={format.dateRange(week)}
