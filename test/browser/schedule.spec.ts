@@ -70,6 +70,15 @@ test('the office moves a job by copying its day and removing the original', asyn
   await expect(page.getByRole('group', { name: 'Luis Ortega, Mon, Jan 11' })).toContainText('Maple St. repaint');
 });
 
+test('viewing the schedule marks its notification as read', async ({ server, openPhone }) => {
+  const company = await createCompany(server);
+  await createAssignment(company);
+
+  await openPhone(company.worker, '/schedule');
+
+  await expect.poll(() => company.worker.get('/notifications/summary')).toMatchObject({ unreadCount: 0 });
+});
+
 test('a row of the notification list opens its screen and becomes read', async ({ page, server, openPhone }) => {
   const company = await createCompany(server);
   await createAssignment(company);

@@ -62,6 +62,19 @@ describe('time and materials', () => {
     expect(screen.getAllByLabelText('Total: $120.00')[0]).toBeOnTheScreen();
   });
 
+  it('prices the hours once the missing bill rate is added', async () => {
+    const company = await createCompany(server);
+    await addEntry(company, '2027-01-04 08:00', '10:00');
+    await launchEditor(company);
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Add bill rate' })).toBeEnabled());
+    await pressControl('Add bill rate');
+    await fillField('Bill rate (optional)', '55');
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('Total: $110.00')).toBeOnTheScreen();
+  });
+
   it('checks nothing on a project with a contract', async () => {
     await launchEditor(await createWork({ contractBaseCents: 1_000_000 }));
 
@@ -82,6 +95,15 @@ it('sends a draft through the share sheet', async () => {
     expect(phone.state.sharedFiles).toMatchObject([{ fileName: 'Invoice 1 - Brightside Painting.pdf' }]),
   );
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
+it('shows what is left to bill to the cent', async () => {
+  const contract = await createContract(server);
+  await createSentInvoice(contract, { amountCents: 200_040 });
+
+  await launchAs(contract.owner, `/projects/${contract.project.id}?tab=invoices`);
+
+  expect(await screen.findByLabelText('Left to bill: $7,999.60')).toBeOnTheScreen();
 });
 
 it('shows the balance after a partial payment', async () => {

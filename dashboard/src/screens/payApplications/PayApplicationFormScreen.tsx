@@ -4,6 +4,7 @@ import { useApiQuery } from '@finish-tally/frontend/src/hooks/useApiQuery';
 import { useProject } from '@finish-tally/frontend/src/hooks/useProject';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContractRequiredScreen } from './ContractRequiredScreen';
 import { PayApplicationForm } from './PayApplicationForm';
 import { usePayApplicationParams } from './payApplicationNavigation';
 import { ScheduleOfValuesEditor } from './ScheduleOfValuesScreen';
@@ -20,6 +21,7 @@ export function PayApplicationFormScreen(): ReactElement {
   const title = t('payApplications.application');
 
   if (!projectQuery.data) return <LoadingScreen title={title} query={projectQuery} />;
+  if (projectQuery.data.contractValueCents === 0) return <ContractRequiredScreen project={projectQuery.data} />;
   if (!nextQuery.data) return <LoadingScreen title={title} query={nextQuery} />;
   if (voidedId && !voidedQuery.data) return <LoadingScreen title={title} query={voidedQuery} />;
   if (!nextQuery.data.isScheduleComplete) {

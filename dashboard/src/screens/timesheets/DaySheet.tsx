@@ -84,7 +84,7 @@ export function DaySheet({ userId, userName, date, projectId, onClose }: DayShee
       <Button
         variant="tonal"
         icon="plus"
-        label={t('timesheets.addShift')}
+        label={t('timeLog.addHours')}
         disabled={isReadOnly}
         onPress={() => openScreen(buildPath('/time-entries/new', { userId, projectId, date }))}
       />

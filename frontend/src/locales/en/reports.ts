@@ -13,7 +13,6 @@ export const reports = {
     pendingRequest: 'Time fix waiting',
     hoursByProject: 'Hours by project',
     scrollHint: 'Scroll the table sideways for more days.',
-    addShift: 'Add a shift',
     noShifts: 'No shifts on this day.',
     emptyTitle: 'No hours in this period',
     emptyMessage: 'Hours show up here as soon as your crew clocks in.',
@@ -31,7 +30,7 @@ export const reports = {
     wasDownloaded: 'File downloaded',
     types: {
       timesheet: { title: 'Timesheet summary', description: 'Hours, overtime and gross pay for each worker' },
-      'time-entries': { title: 'Timesheet detail', description: 'Every time entry, with its times, rate and pay' },
+      'time-entries': { title: 'Timesheet detail', description: 'Every shift, with its times, rate and pay' },
       'job-costs': { title: 'Job costs', description: 'Labor, materials and margin for each project' },
       receipts: { title: 'Receipts', description: 'Every receipt, with who is owed money back' },
       gusto: { title: 'Gusto payroll', description: 'Hours and reimbursements to upload to Gusto' },
@@ -56,7 +55,7 @@ export const reports = {
     adjustment: '{{amount}} for changes to earlier statements isn’t in the file. Enter it in Gusto.',
     supplement: 'An overtime top-up of {{amount}} isn’t in the file. Enter it in Gusto.',
     omittedReimbursement: '{{amount}} is still owed for earlier or unchecked receipts, and isn’t in the file.',
-    markRepaid: 'After you run payroll, mark the reimbursed receipts as repaid.',
+    markRepaid: 'After you run payroll, mark the reimbursed receipts as paid back.',
   },
   errors: {
     export_too_large:

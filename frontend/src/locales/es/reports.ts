@@ -15,7 +15,6 @@ export const reports: typeof english = {
     pendingRequest: 'Corrección pendiente',
     hoursByProject: 'Horas por trabajo',
     scrollHint: 'Desliza la tabla hacia los lados para ver más días.',
-    addShift: 'Agregar un turno',
     noShifts: 'No hay turnos este día.',
     emptyTitle: 'No hay horas en este periodo',
     emptyMessage: 'Las horas aparecen aquí en cuanto tu cuadrilla marca entrada.',

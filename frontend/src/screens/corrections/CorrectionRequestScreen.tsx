@@ -21,6 +21,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { useMarkNotificationsRead } from '../../hooks/useUnreadNotifications';
 import { CORRECTION_STATUS_ICONS, CorrectionStatusPill } from './CorrectionStatusPill';
 import { DecisionButtons } from './DecisionButtons';
 import { ShiftComparison } from './ShiftComparison';
@@ -74,7 +75,9 @@ export function CorrectionRequestScreen(): ReactElement {
   const { isOffice, company } = useSession();
   const navigation = useAppNavigation();
   const isDesktop = useIsDesktop();
-  const query = useCorrectionRequest(useRouteParams<'CorrectionRequest'>().correctionRequestId);
+  const { correctionRequestId } = useRouteParams<'CorrectionRequest'>();
+  const query = useCorrectionRequest(correctionRequestId);
+  useMarkNotificationsRead(`/time-fixes/${correctionRequestId}`);
   const request = query.data;
   if (!request) return <LoadingScreen title={t('timeFixes.title')} query={query} />;
 

@@ -16,6 +16,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
 import { useFileAction } from '../../../hooks/useFileAction';
 import { useFormat } from '../../../hooks/useFormat';
+import { useMarkNotificationsRead } from '../../../hooks/useUnreadNotifications';
 import { PayBreakdown } from './PayBreakdown';
 
 function useStatementMenu(path: string, statement?: PayStatement): Command[] {
@@ -69,6 +70,7 @@ export function PayStatementScreen(): ReactElement {
   const query = useApiQuery(path, payStatementSchema);
   const sharePdf = useFileAction(`${path}/pdf`);
   const menuItems = useStatementMenu(path, query.data);
+  useMarkNotificationsRead(path);
 
   const hero = query.data && (
     <Figure

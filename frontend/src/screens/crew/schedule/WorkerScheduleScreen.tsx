@@ -12,6 +12,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSchedule, useSeenReport } from '../../../hooks/useSchedule';
 import { useToday } from '../../../hooks/useTime';
+import { useMarkNotificationsRead } from '../../../hooks/useUnreadNotifications';
 import { ScheduleDayCard } from './ScheduleDayCard';
 
 interface ScheduleDay {
@@ -52,6 +53,7 @@ export function WorkerScheduleScreen(): ReactElement {
   const assignments = (query.data?.items ?? []).filter(({ date }) => date >= today);
   const days = useScheduleDays(assignments, today);
   useSeenReport(assignments, query.dataUpdatedAt);
+  useMarkNotificationsRead('/schedule');
 
   const emptyState: EmptyStateProps = {
     icon: 'calendar-blank-outline',

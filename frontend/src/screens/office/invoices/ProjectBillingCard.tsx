@@ -8,6 +8,11 @@ import { Card } from '../../../components/layouts/Card';
 import { Row } from '../../../components/layouts/Stack';
 import { useProjectBilling } from './useBillingQueries';
 
+/** Omits only zero cents: a rounded "Left to bill" could exceed the draw cap. */
+function formatExactAmount(cents: number): string {
+  return cents % 100 === 0 ? formatWholeDollars(cents) : formatMoney(cents);
+}
+
 /** Renders nothing until the project has been billed, since invoices are optional. */
 export function ProjectBillingCard({ project }: { project: Project }): ReactElement | null {
   const { t } = useTranslation();
@@ -29,19 +34,19 @@ export function ProjectBillingCard({ project }: { project: Project }): ReactElem
   return (
     <Card>
       <Row wrap align="flex-start">
-        <Figure label={t('billing.billed')} value={formatWholeDollars(billedCents)} />
-        <Figure label={t('billing.paid')} value={formatWholeDollars(paidCents)} />
+        <Figure label={t('billing.billed')} value={formatExactAmount(billedCents)} />
+        <Figure label={t('billing.paid')} value={formatExactAmount(paidCents)} />
         {hasContract && (
           <Figure
             label={t(remainingCents < 0 ? 'billing.creditOwed' : 'billing.leftToBill')}
-            value={formatWholeDollars(Math.abs(remainingCents))}
+            value={formatExactAmount(Math.abs(remainingCents))}
             valueColor={remainingCents < 0 ? 'error' : undefined}
           />
         )}
         {!hasContract && billing.hasTimeAndMaterials && (
           <Figure
             label={t('billing.billedMinusCost')}
-            value={formatWholeDollars(profitCents)}
+            value={formatExactAmount(profitCents)}
             valueColor={profitCents < 0 ? 'error' : 'success'}
           />
         )}

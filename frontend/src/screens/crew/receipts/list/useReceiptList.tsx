@@ -54,7 +54,7 @@ export function useReceiptList({ projectId, ...options }: ReceiptListOptions): {
       ),
     },
     { title: t('common.date'), renderCell: formatPurchaseDate },
-    isOffice && { title: t('receipts.employee'), flex: 1.2, renderCell: (item) => item.userName },
+    isOffice && { title: t('common.worker'), flex: 1.2, renderCell: (item) => item.userName },
     !projectId && { title: t('common.project'), flex: 1.8, renderCell: (item) => item.projectName },
     {
       title: t('common.status'),

@@ -1,4 +1,5 @@
 import { listItemIds } from '@finish-tally/core/billing/invoiceLines';
+import { findEffectiveRate } from '@finish-tally/core/pricing/workSegments';
 import type { Project } from '@finish-tally/core/schemas/project';
 import type { UnbilledEntry, UnbilledWork } from '@finish-tally/core/schemas/projectBilling';
 import { uniqBy } from 'es-toolkit/array';
@@ -11,6 +12,7 @@ import { Notice } from '../../../../components/states/Notice';
 import { QueryPlaceholder } from '../../../../components/states/QueryContent';
 import { useOpenPath } from '../../../../hooks/useAppNavigation';
 import { useFormat } from '../../../../hooks/useFormat';
+import { usePayRateHistory } from '../../crew/useUser';
 import type { InvoiceFormState } from './invoiceFormSchema';
 import type { WorkSelection } from './useWorkSelection';
 import { WorkChecklist } from './WorkChecklist';
@@ -31,11 +33,14 @@ function MissingRateNotice({ entry }: { entry: UnbilledEntry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openPath = useOpenPath();
+  const history = usePayRateHistory(entry.userId).data;
+  const rate = history && findEffectiveRate(history.items, entry.date);
+  const ratePath = rate ? `/crew/${entry.userId}/rate/${rate.id}` : `/crew/${entry.userId}/rate`;
   return (
     <Notice
       tone="warning"
       message={t('invoiceForm.rateMissing', { name: entry.userName, date: format.date(entry.date) })}
-      actions={[{ label: t('invoiceForm.addBillRate'), onPress: () => openPath(`/crew/${entry.userId}`) }]}
+      actions={[{ label: t('invoiceForm.addBillRate'), disabled: !history, onPress: () => openPath(ratePath) }]}
     />
   );
 }

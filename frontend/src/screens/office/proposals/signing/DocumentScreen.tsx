@@ -13,6 +13,7 @@ import { MailDeliveryList } from '../../../../components/lists/MailDeliveryList'
 import { QueryContent } from '../../../../components/states/QueryContent';
 import type { QueryState } from '../../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useMarkNotificationsRead } from '../../../../hooks/useUnreadNotifications';
 import { ActivityList } from './ActivityList';
 import { DocumentButtons, type DocumentButtonsProps } from './DocumentButtons';
 import { isAwaitingSignature, isLocked } from './SignableDocument';
@@ -39,6 +40,7 @@ export function DocumentScreen(props: DocumentScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const shareCommand = useShareCommand(document);
   const menuItems = useDocumentMenu(document);
+  useMarkNotificationsRead(document.path);
 
   const hasFailedMail = document.mailDeliveries.some((delivery) => delivery.status === 'failed');
   const mailList = <MailDeliveryList deliveries={document.mailDeliveries} />;

@@ -7,7 +7,7 @@ export type DocumentStatus = ProposalStatus | ChangeOrderStatus;
 /** A proposal or a change order, for the parts of their screens that are the same. */
 export interface SignableDocument extends Signable {
   kind: 'proposal' | 'changeOrder';
-  /** The document's path in the API. */
+  /** The document's path, in both the API and the app. */
   path: string;
   status: DocumentStatus;
   totalCents: number;
