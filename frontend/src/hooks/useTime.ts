@@ -1,4 +1,5 @@
 import { getLocalDate, type LocalDate } from '@finish-tally/core/calendar';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../contexts/AppContext';
@@ -6,14 +7,16 @@ import { useSession } from '../contexts/SessionContext';
 
 export const SECOND_MS = 1000;
 
-/** Polls a value that derives from the current time, and renders again only when that value changes. */
+/** Polls a value that derives from the current time while the screen has focus, and renders only when it changes. */
 export function useTimeValue<Value extends string | number | boolean>(
   getValue: (nowMs: number) => Value,
   intervalMs = SECOND_MS,
 ): Value {
   const { getNowMs } = useServices();
+  const isFocused = useIsFocused();
   const subscribe = useCallback(
     (onTick: () => void) => {
+      if (!isFocused) return () => undefined;
       const timer = setInterval(onTick, intervalMs);
       // Timers stop in the background.
       const subscription = AppState.addEventListener('change', onTick);
@@ -22,7 +25,7 @@ export function useTimeValue<Value extends string | number | boolean>(
         subscription.remove();
       };
     },
-    [intervalMs],
+    [intervalMs, isFocused],
   );
   return useSyncExternalStore(subscribe, () => getValue(getNowMs()));
 }

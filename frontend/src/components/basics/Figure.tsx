@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/theme';
 import { AppText } from './AppText';
@@ -16,7 +16,15 @@ export interface FigureProps {
 }
 
 /** A labelled value. Several share a line inside `<Row wrap>`. */
-export function Figure({ label, value, caption, isLarge, isOnHeader, align, valueColor }: FigureProps): ReactElement {
+export const Figure = memo(function Figure({
+  label,
+  value,
+  caption,
+  isLarge,
+  isOnHeader,
+  align,
+  valueColor,
+}: FigureProps): ReactElement {
   const color = isOnHeader ? 'onHeader' : undefined;
   return (
     <View
@@ -38,6 +46,6 @@ export function Figure({ label, value, caption, isLarge, isOnHeader, align, valu
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ figure: { flexGrow: 1, maxWidth: '100%' } });

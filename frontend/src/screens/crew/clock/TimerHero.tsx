@@ -19,7 +19,7 @@ interface TimerHeroProps {
   status: PillProps;
 }
 
-export function TimerHero({ snapshot, since, status }: TimerHeroProps): ReactElement {
+function LiveFigures({ snapshot, since }: Omit<TimerHeroProps, 'status'>): ReactElement {
   const { t } = useTranslation();
   const getCostText = useLaborCostText();
   const { nowMs, today } = useLiveTotals(snapshot, SECOND_MS);
@@ -27,10 +27,7 @@ export function TimerHero({ snapshot, since, status }: TimerHeroProps): ReactEle
   const seconds = String(Math.floor(elapsedMs / SECOND_MS) % 60).padStart(2, '0');
 
   return (
-    <Column gap={0}>
-      <Row justify="center">
-        <Pill {...status} />
-      </Row>
+    <>
       <AppText
         role="timer"
         aria-label={formatDuration(elapsedMs)}
@@ -50,6 +47,17 @@ export function TimerHero({ snapshot, since, status }: TimerHeroProps): ReactEle
           <Figure isOnHeader align="center" label={t('clock.earnedToday')} value={getCostText(today)} />
         </Column>
       </Row>
+    </>
+  );
+}
+
+export function TimerHero({ snapshot, since, status }: TimerHeroProps): ReactElement {
+  return (
+    <Column gap={0}>
+      <Row justify="center">
+        <Pill {...status} />
+      </Row>
+      <LiveFigures snapshot={snapshot} since={since} />
     </Column>
   );
 }

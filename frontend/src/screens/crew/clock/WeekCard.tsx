@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@finish-tally/core/calendar';
+import { HOUR_MS, MINUTE_MS } from '@finish-tally/core/calendar';
 import { formatDuration } from '@finish-tally/core/formatting';
 import type { ClockSnapshot } from '@finish-tally/core/schemas/timeLog';
 import type { ReactElement } from 'react';
@@ -13,10 +13,16 @@ import { SECOND_MS, useToday } from '../../../hooks/useTime';
 import { useCompanyWeek } from '../../../hooks/useWeekCosts';
 import { useLiveTotals } from './useLiveTotals';
 
-export function WeekCard({ snapshot }: { snapshot: ClockSnapshot }): ReactElement {
-  const { t } = useTranslation();
+/** The only part of the card that changes within a minute. */
+function WeekTotal({ snapshot }: { snapshot: ClockSnapshot }): ReactElement {
   const getCostText = useLaborCostText();
   const { week } = useLiveTotals(snapshot, SECOND_MS);
+  return <AppText variant="strong">{`${formatDuration(week.durationMs)} · ${getCostText(week)}`}</AppText>;
+}
+
+export function WeekCard({ snapshot }: { snapshot: ClockSnapshot }): ReactElement {
+  const { t } = useTranslation();
+  const { week } = useLiveTotals(snapshot, MINUTE_MS);
   const remainingMs = useCompanyWeek(useToday()).overtime.otThresholdHours * HOUR_MS - week.regularMs;
   const premiumMs = week.overtimeMs + week.doubleTimeMs;
 
@@ -25,7 +31,7 @@ export function WeekCard({ snapshot }: { snapshot: ClockSnapshot }): ReactElemen
       <Column gap={8}>
         <Row wrap gap={4} justify="space-between">
           <AppText variant="strong">{t('common.thisWeek')}</AppText>
-          <AppText variant="strong">{`${formatDuration(week.durationMs)} · ${getCostText(week)}`}</AppText>
+          <WeekTotal snapshot={snapshot} />
         </Row>
         <SegmentBar
           segments={[
