@@ -1,5 +1,6 @@
 import { DARK_COLORS, LIGHT_COLORS, type BrandColors } from '@finish-tally/core/brand';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme, so importing either bundles all of Paper.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { FONT_FAMILIES } from './fonts';
 
 /** Colors that are the same in both themes. */
@@ -75,15 +76,15 @@ function createPaperColors(colors: AppColors, inverseColors: BrandColors): MD3Th
   };
 }
 
-function createTheme(baseTheme: MD3Theme, colors: BrandColors, inverseColors: BrandColors): AppTheme {
+function createTheme(colors: BrandColors, inverseColors: BrandColors): AppTheme {
   const appColors = { ...colors, ...FIXED_COLORS, outline: '#778797' };
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     appColors,
     colors: createPaperColors(appColors, inverseColors),
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS, DARK_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, DARK_COLORS);
+export const DARK_THEME: AppTheme = { ...createTheme(DARK_COLORS, LIGHT_COLORS), dark: true };

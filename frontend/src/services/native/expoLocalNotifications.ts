@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { LocalNotification, LocalNotifications, ScheduledNotification } from '../deviceInterfaces';
