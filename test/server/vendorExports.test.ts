@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createInvoice, createSentInvoice } from '../support/billingFixtures';
 import { addEntry, clockIn, createCompany } from '../support/fixtures';
 import { addPayRate, addWorkDays, getWeekPeriod, issueStatement } from '../support/payrollFixtures';
 import { readCsv } from '../support/readDocuments';
+import { addReceipt } from '../support/receiptFixtures';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const WEEK = { from: '2027-01-04', to: '2027-01-10' };
@@ -13,8 +14,6 @@ beforeEach(async () => void (company = await createCompany(server, { worker: { b
 async function getLines(vendor: string) {
   return readCsv(String(await company.owner.download(`/exports/${vendor}`, WEEK))).map((row) => row.join());
 }
-const addReceipt = (fields) =>
-  company.worker.post('/receipts', { id: randomUUID(), projectId: company.project.id, ...fields });
 
 describe('Gusto', () => {
   beforeEach(async () => void (await addWorkDays(company)));
@@ -34,11 +33,37 @@ describe('Gusto', () => {
   });
 
   it('reimburses the period’s receipts and reports earlier ones', async () => {
-    await addReceipt({ amountCents: 1820, isReimbursable: true });
-    await addReceipt({ amountCents: 500, isReimbursable: true, purchaseDate: '2027-01-03' });
-    await addReceipt({ amountCents: 9900 });
+    await addReceipt(company, { amountCents: 1820, isReimbursable: true });
+    await addReceipt(company, { amountCents: 500, isReimbursable: true, purchaseDate: '2027-01-03' });
+    await addReceipt(company, { amountCents: 9900 });
 
     expect(await getPreviewRow()).toMatchObject({ reimbursementCents: 1820, omittedReimbursementCents: 500 });
+  });
+
+  it('does not reimburse a possible duplicate', async () => {
+    const receipt = { amountCents: 1820, vendor: 'Paint Depot', isReimbursable: true };
+    await addReceipt(company, receipt);
+    await addReceipt(company, receipt);
+
+    expect(await getPreviewRow()).toMatchObject({ reimbursementCents: 1820, omittedReimbursementCents: 1820 });
+  });
+
+  it('leaves a shift added after the period’s statement to the next adjustment', async () => {
+    await issueStatement(company);
+
+    await addEntry(company, '2027-01-04 16:00', '17:00');
+
+    expect((await getLines('gusto'))[1]).toBe('Ortega,Luis,,40.00,2.00,0.00,0.00');
+  });
+
+  it('omits an adjustment that arose after the period’s statement', async () => {
+    await addWorkDays(company, '2026-12-28', [8]);
+    await issueStatement(company, getWeekPeriod('2026-12-28'));
+    await issueStatement(company);
+
+    await addWorkDays(company, '2026-12-29', [1]);
+
+    expect((await getPreviewRow()).adjustmentCents).toBe(0);
   });
 
   it('reports a rate change within the period', async () => {
@@ -47,15 +72,22 @@ describe('Gusto', () => {
     expect((await getPreviewRow()).hasRateChange).toBe(true);
   });
 
-  it('reports an adjustment both before and after the period’s statement is issued', async () => {
-    await addWorkDays(company, '2026-12-28', [8]);
-    await issueStatement(company, getWeekPeriod('2026-12-28'));
-    await addWorkDays(company, '2026-12-29', [1]);
-    expect((await getPreviewRow()).adjustmentCents).toBe(2000);
+  describe('after a late shift in an issued week', () => {
+    beforeEach(async () => {
+      await addWorkDays(company, '2026-12-28', [8]);
+      await issueStatement(company, getWeekPeriod('2026-12-28'));
+      await addWorkDays(company, '2026-12-29', [1]);
+    });
 
-    await issueStatement(company);
+    it('reports the pending adjustment', async () => {
+      expect((await getPreviewRow()).adjustmentCents).toBe(2000);
+    });
 
-    expect((await getPreviewRow()).adjustmentCents).toBe(2000);
+    it('reports the adjustment that the period’s statement carries', async () => {
+      await issueStatement(company);
+
+      expect((await getPreviewRow()).adjustmentCents).toBe(2000);
+    });
   });
 
   it('writes the hours of a worker who has no rate', async () => {
@@ -73,14 +105,13 @@ describe('Gusto', () => {
 });
 
 describe('QuickBooks', () => {
-  const createInvoice = () =>
-    company.owner.post(`/projects/${company.project.id}/invoices`, { type: 'tm', dueDate: '2027-02-07' });
-  const sendInvoice = async () => company.owner.post(`/invoices/${(await createInvoice()).id}/send`, {});
+  const terms = { type: 'tm', dueDate: '2027-02-07' };
+  const sendInvoice = () => createSentInvoice(company, terms);
   const getItems = async () => (await getLines('quickbooks')).slice(1).map((line) => line.split('repaint,').at(-1));
 
   it('writes one row for each line, with the invoice’s columns repeated', async () => {
     await addWorkDays(company, '2027-01-04', [6]);
-    await addReceipt({ amountCents: 8437 });
+    await addReceipt(company, { amountCents: 8437 });
     await sendInvoice();
 
     expect(await getLines('quickbooks')).toEqual([
@@ -107,14 +138,14 @@ describe('QuickBooks', () => {
 
   it('writes an invoice with a return as one net line', async () => {
     await addWorkDays(company, '2027-01-04', [6]);
-    await addReceipt({ amountCents: -6325 });
+    await addReceipt(company, { amountCents: -6325 });
     await sendInvoice();
 
     expect(await getItems()).toEqual(['Work and materials, net of returns and credits,1,536.75,536.75']);
   });
 
   it('leaves out a credit and names it in the preview', async () => {
-    await addReceipt({ amountCents: -6325 });
+    await addReceipt(company, { amountCents: -6325 });
     await sendInvoice();
 
     expect(await getItems()).toEqual([]);
@@ -123,7 +154,7 @@ describe('QuickBooks', () => {
 
   it('leaves out a draft', async () => {
     await addWorkDays(company, '2027-01-04', [6]);
-    await createInvoice();
+    await createInvoice(company, terms);
 
     expect(await getItems()).toEqual([]);
   });

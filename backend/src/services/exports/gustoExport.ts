@@ -27,7 +27,9 @@ type Reimbursements = Pick<GustoRow, 'reimbursementCents' | 'omittedReimbursemen
 /** Gusto keeps its own value for an empty cell, so a worker who is owed nothing needs a zero. */
 const NO_REIMBURSEMENTS: Reimbursements = { reimbursementCents: 0, omittedReimbursementCents: 0 };
 
-/** Only the period's receipts go in the file, so that one not yet marked repaid is never paid in two periods. */
+/** Only the period's checked receipts go in the file, so that none is paid in two periods or as a duplicate. */
+const EXPORTED_RECEIPT_SQL = '(purchase_date >= :from and not needs_review and duplicate_of_id is null)';
+
 async function sumReimbursements(
   database: Knex,
   companyId: string,
@@ -41,8 +43,8 @@ async function sumReimbursements(
     .select<(Reimbursements & { userId: string })[]>(
       'userId',
       database.raw(
-        `coalesce(sum(amount_cents) filter (where purchase_date >= :from and not needs_review), 0) as reimbursement_cents,
-         coalesce(sum(amount_cents) filter (where purchase_date < :from or needs_review), 0) as omitted_reimbursement_cents`,
+        `coalesce(sum(amount_cents) filter (where ${EXPORTED_RECEIPT_SQL}), 0) as reimbursement_cents,
+         coalesce(sum(amount_cents) filter (where not ${EXPORTED_RECEIPT_SQL}), 0) as omitted_reimbursement_cents`,
         { from },
       ),
     );
@@ -60,15 +62,19 @@ function hasContent(row: GustoRow): boolean {
   return row.blockers.length > 0 || values.some((value) => value !== 0);
 }
 
+/** A worker with a statement for `period` gets its figures, because the next adjustment pays any later change. */
 export async function listGustoRows(database: Knex, actor: Actor, period: DateRange): Promise<GustoRow[]> {
   const users = await database('users').where({ companyId: actor.companyId }).orderByRaw('lower(name)');
   const previews = await previewPayStatements(database, actor, period, users);
   const reimbursements = await sumReimbursements(database, actor.companyId, period);
-  // Omitting this period's own statement gives the same amount before and after that statement is issued.
   const adjustments = await calculateAdjustments(database, { userIds: users.map(({ id }) => id), before: period.from });
+  const statementIds = compact(previews.map(({ issuedStatement }) => issuedStatement?.id));
+  const statements = keyBy(await database('payStatements').whereIn('id', statementIds), ({ userId }) => userId);
 
-  return zip(users, previews)
-    .map(([user, { lines, blockers, regularMs, overtimeMs, doubleTimeMs }]) => ({
+  const rows = zip(users, previews).map(([user, preview]) => {
+    const statement = statements[user.id];
+    const { lines, regularMs, overtimeMs, doubleTimeMs } = statement ?? preview;
+    return {
       userId: user.id,
       userName: user.name,
       ...getPayrollName(user),
@@ -79,10 +85,11 @@ export async function listGustoRows(database: Knex, actor: Actor, period: DateRa
       ...(reimbursements[user.id] ?? NO_REIMBURSEMENTS),
       hasRateChange: uniq(compact(lines.map((line) => line.rateCents))).length > 1,
       supplementCents: sumBy(lines, (line) => (line.type === 'overtimeSupplement' ? line.amountCents : 0)),
-      adjustmentCents: adjustments.get(user.id) ?? 0,
-      blockers: blockers.filter((blocker) => blocksExport(blocker, adjustments.has(user.id))),
-    }))
-    .filter(hasContent);
+      adjustmentCents: statement?.adjustmentCents ?? adjustments.get(user.id) ?? 0,
+      blockers: preview.blockers.filter((blocker) => blocksExport(blocker, adjustments.has(user.id))),
+    };
+  });
+  return rows.filter(hasContent);
 }
 
 export async function exportGustoHours(database: Knex, actor: Actor, period: DateRange): Promise<Download> {
