@@ -121,3 +121,27 @@ describe('warnings', () => {
     ]);
   });
 });
+
+describe('earlier hours without a statement', () => {
+  const listNextWarnings = async () => (await previewStatement(company, getWeekPeriod('2027-01-11'))).warnings;
+
+  it('link to the statement of their week', async () => {
+    await addWorkDays(company, '2026-12-28', [8]);
+    await issueStatement(company, getWeekPeriod('2026-12-28'));
+
+    expect(await listNextWarnings()).toEqual([
+      {
+        type: 'unissued_hours',
+        date: '2027-01-04',
+        path: `/pay-statements/issue?from=2027-01-04&to=2027-01-10&userId=${company.worker.id}`,
+      },
+    ]);
+  });
+
+  it('raise no warning when they precede the company’s first statement', async () => {
+    await addWorkDays(company, '2026-12-28', [8]);
+    await issueStatement(company);
+
+    expect(await listNextWarnings()).toEqual([]);
+  });
+});

@@ -82,6 +82,7 @@ export const payProblemSchema = z.object({
     'scheduled_day_without_hours',
     'pending_correction',
     'phone_not_synced',
+    'unissued_hours',
   ]),
   date: z.string(),
   /** The in-app path of the screen that resolves the problem. */

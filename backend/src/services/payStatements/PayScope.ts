@@ -10,6 +10,7 @@ export interface PeriodBounds {
 export interface PayScope extends DateRange, PeriodBounds {
   companyId: string;
   timeZone: string;
+  weekStart: number;
   userIds: string[];
 }
 

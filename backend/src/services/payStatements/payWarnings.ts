@@ -1,7 +1,31 @@
-import { getLocalDate } from '@finish-tally/core/calendar';
+import { addDays, getLocalDate, getWeekRange } from '@finish-tally/core/calendar';
 import type { Knex } from 'knex';
 import type { WorkerProblem } from './payBlockers';
 import type { PayScope } from './PayScope';
+
+const UNISSUED_HOURS_LOOKBACK_DAYS = 90;
+
+/** An adjustment covers only issued periods. Time before the company's first statement was paid by other means. */
+async function listUnissuedHoursWarnings(database: Knex, scope: PayScope): Promise<WorkerProblem[]> {
+  const { companyId, userIds, from, weekStart } = scope;
+  const queryStatements = (): Knex.QueryBuilder => database('payStatements').where({ companyId, voidedAt: null });
+  const firstDates = await database('laborCosts')
+    .whereIn('userId', database('users').whereIn('id', userIds).where({ role: 'worker' }).select('id'))
+    .whereBetween('date', [addDays(from, -UNISSUED_HOURS_LOOKBACK_DAYS), addDays(from, -1)])
+    .where('date', '>=', queryStatements().min('periodStart'))
+    .whereRaw('regular_ms + overtime_ms + double_time_ms > 0')
+    .whereNotExists(
+      queryStatements().whereRaw('user_id = labor_costs.user_id and date between period_start and period_end'),
+    )
+    .groupBy('userId')
+    .min({ date: 'date' })
+    .select<{ userId: string; date: string }[]>('userId');
+  return firstDates.map(({ userId, date }) => {
+    const week = getWeekRange(date, weekStart);
+    const path = `/pay-statements/issue?from=${week.from}&to=${week.to}&userId=${userId}`;
+    return { userId, type: 'unissued_hours', date, path };
+  });
+}
 
 async function listScheduleWarnings(database: Knex, scope: PayScope, now: Date): Promise<WorkerProblem[]> {
   const assignments = await database('assignments')
@@ -55,6 +79,7 @@ async function listSyncWarnings(database: Knex, { userIds, to, end }: PayScope, 
 /** Lists the signs that hours may be missing or about to change. */
 export async function listPayWarnings(database: Knex, scope: PayScope, now: Date): Promise<WorkerProblem[]> {
   return [
+    ...(await listUnissuedHoursWarnings(database, scope)),
     ...(await listCorrectionWarnings(database, scope)),
     ...(await listScheduleWarnings(database, scope, now)),
     ...(await listSyncWarnings(database, scope, now)),

@@ -60,9 +60,9 @@ export async function previewPayStatements(
 ): Promise<PayStatementPreview[]> {
   // The actor's copy of the settings predates the locks that issuing takes.
   const company = await getCompanyRow(database, companyId);
-  const { timeZone } = company;
+  const { timeZone, weekStart } = company;
   const userIds = users.map((user) => user.id);
-  const scope = { ...period, ...getPeriodBounds(period, timeZone), companyId, timeZone, userIds };
+  const scope = { ...period, ...getPeriodBounds(period, timeZone), companyId, timeZone, weekStart, userIds };
 
   const statements = await listOverlappingStatements(database, scope);
   const timeBlockers = await listTimeBlockers(database, scope);

@@ -69,6 +69,7 @@ export const payroll = {
     nothing_to_pay: { title: 'No hours in this period', fix: 'Add a shift' },
     scheduled_day_without_hours: { title: 'Scheduled on {{date}}, but no hours', fix: 'Add the shift if they worked' },
     pending_correction: { title: 'Asked for a time fix on {{date}}', fix: 'Approve or decline it' },
+    unissued_hours: { title: 'Hours from {{date}} aren’t on any statement', fix: 'Issue one for that week too' },
     phone_not_synced: { title: 'Phone hasn’t synced since the period ended', fix: 'Check for missing hours' },
   },
   errors: {

@@ -74,6 +74,7 @@ export const payroll: typeof english = {
       fix: 'Agrega el turno si trabajó',
     },
     pending_correction: { title: 'Pidió corregir el {{date}}', fix: 'Aprueba o rechaza la corrección' },
+    unissued_hours: { title: 'Las horas del {{date}} no están en ningún talón', fix: 'Emite también el de esa semana' },
     phone_not_synced: {
       title: 'Su teléfono no se ha conectado desde que terminó el periodo',
       fix: 'Revisa si faltan horas',
