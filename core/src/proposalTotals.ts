@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { multiplyByQuantity } from './money';
 
 interface PricedLine {
@@ -11,5 +12,5 @@ export function calculateLineCents({ quantity, unitPriceCents }: PricedLine): nu
 
 /** Each line is rounded first, so that the printed amounts add up to the printed total. */
 export function calculateProposalTotalCents(lines: PricedLine[]): number {
-  return lines.reduce((totalCents, line) => totalCents + calculateLineCents(line), 0);
+  return sumBy(lines, calculateLineCents);
 }

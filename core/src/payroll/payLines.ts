@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { HOUR_MS, type DateRange } from '../calendar';
 import type { CompanyWeek } from '../pricing/companyWeek';
 import { getDoubleTimeMultiplier } from '../pricing/priceWeek';
@@ -17,10 +18,6 @@ export function getDecimalHours(durations: PayDurations): Pick<PayFigures, 'regH
   };
 }
 
-function sumField<Field extends string>(costs: Record<NoInfer<Field>, number>[], field: Field): number {
-  return costs.reduce((total, cost) => total + cost[field], 0);
-}
-
 function buildWeekLines(costs: LaborCost[], dates: DateRange, otMultiplier: number): PayLine[] {
   const multipliers = { regular: 1, overtime: otMultiplier, doubleTime: getDoubleTimeMultiplier(otMultiplier) };
   const lines: Omit<PayLine, 'from' | 'to' | 'hours'>[] = [];
@@ -28,14 +25,14 @@ function buildWeekLines(costs: LaborCost[], dates: DateRange, otMultiplier: numb
   for (const rateCents of new Set(costs.map((cost) => cost.hourlyRateCents))) {
     const rateCosts = costs.filter((cost) => cost.hourlyRateCents === rateCents);
     for (const type of ['regular', 'overtime', 'doubleTime'] as const) {
-      const durationMs = sumField(rateCosts, `${type}Ms`);
+      const durationMs = sumBy(rateCosts, (cost) => cost[`${type}Ms`]);
       if (rateCents === null || durationMs === 0) continue;
-      const amountCents = sumField(rateCosts, `${type}Cents`);
+      const amountCents = sumBy(rateCosts, (cost) => cost[`${type}Cents`]);
       lines.push({ type, rateCents, multiplier: multipliers[type], durationMs, amountCents });
     }
   }
 
-  const amountCents = sumField(costs, 'supplementCents');
+  const amountCents = sumBy(costs, (cost) => cost.supplementCents);
   if (amountCents > 0) {
     lines.push({ type: 'overtimeSupplement', rateCents: null, multiplier: 1, durationMs: 0, amountCents });
   }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { DAY_MS, HOUR_MS } from '../calendar';
 import type { CompanyWeek } from './companyWeek';
 import type { OvertimeRule, WorkSegment } from './pricingTypes';
@@ -16,17 +17,13 @@ export interface DailyPremium {
 /** `earlierSegments` is chronological and includes the entries that overlap `week.previousDay`. */
 type DailyRule = (segment: WorkSegment, earlierSegments: WorkSegment[], week: CompanyWeek) => DailyPremium;
 
-function sumDurations(segments: WorkSegment[]): number {
-  return segments.reduce((totalMs, segment) => totalMs + segment.durationMs, 0);
-}
-
 /** Returns how much of `durationMs` lies past `limitHours`, when `workedMs` came before it. */
 export function getExcessMs(workedMs: number, durationMs: number, limitHours: number): number {
   return Math.min(durationMs, Math.max(0, workedMs + durationMs - Math.round(limitHours * HOUR_MS)));
 }
 
 function getDailyExcessMs(segment: WorkSegment, earlierSegments: WorkSegment[], limitHours: number): number {
-  const workedMs = sumDurations(earlierSegments.filter((earlier) => earlier.date === segment.date));
+  const workedMs = sumBy(earlierSegments, ({ date, durationMs }) => (date === segment.date ? durationMs : 0));
   return getExcessMs(workedMs, segment.durationMs, limitHours);
 }
 
@@ -70,7 +67,7 @@ const applyNevadaRule: DailyRule = (segment, earlierSegments) => {
   let overtimeMs = 0;
   for (const startMs of listWorkdayStarts([...earlierSegments, segment])) {
     const endMs = startMs + DAY_MS;
-    const workedMs = earlierSegments.reduce((totalMs, earlier) => totalMs + getOverlapMs(earlier, startMs, endMs), 0);
+    const workedMs = sumBy(earlierSegments, (earlier) => getOverlapMs(earlier, startMs, endMs));
     overtimeMs += getExcessMs(workedMs, getOverlapMs(segment, startMs, endMs), 8);
   }
   return { overtimeMs, doubleTimeMs: 0 };

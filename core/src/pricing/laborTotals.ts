@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { LaborCost, PayDurations } from './pricingTypes';
 
 export interface LaborTotals extends PayDurations {
@@ -37,6 +38,6 @@ export function getEntryPrice(
 ): EntryPrice {
   const { unpricedMs, costCents, ...durations } = sumLaborCosts(entryCosts);
   const hourlyRateCents = entryCosts[0]?.hourlyRateCents ?? null;
-  const supplementCents = entryCosts.reduce((totalCents, cost) => totalCents + cost.supplementCents, 0);
+  const supplementCents = sumBy(entryCosts, (cost) => cost.supplementCents);
   return { ...durations, hourlyRateCents, supplementCents, costCents: hourlyRateCents === null ? null : costCents };
 }
