@@ -9,8 +9,8 @@ import type { Knex } from 'knex';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
+import { getContractValueCents } from '../projects/getContractValueCents';
 import { getProjectRow } from '../projects/projectRows';
-import { getContractValueCents } from '../signatures/contractRules';
 import { getRelatedFields, type ChangeOrderDocument } from '../signatures/signableDocuments';
 
 export async function getChangeOrderDocument(
@@ -25,11 +25,12 @@ export async function getChangeOrderDocument(
 
 export async function getChangeOrder(database: Knex, actor: Actor, id: string): Promise<ChangeOrder> {
   const changeOrder = await getChangeOrderDocument(database, actor, id);
+  const project = await getProjectRow(database, actor.companyId, changeOrder.projectId);
   const contractAtApprovalCents = changeOrder.locked ? changeOrder.snapshot?.contractBeforeCents : null;
   return {
     ...omit(changeOrder, ['kind', 'companyId', 'snapshot', 'approvedByUserId']),
     ...(await getRelatedFields(database, changeOrder)),
-    contractBeforeCents: contractAtApprovalCents ?? (await getContractValueCents(database, changeOrder)),
+    contractBeforeCents: contractAtApprovalCents ?? (await getContractValueCents(database, project)),
   };
 }
 

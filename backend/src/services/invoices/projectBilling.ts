@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
 import type { ProjectRow } from '../../models/project';
 import type { Actor } from '../auth/Actor';
+import { getContractValueCents } from '../projects/getContractValueCents';
 import { getProjectRow } from '../projects/projectRows';
 
 const INVOICE_TOTALS = `
@@ -26,11 +27,8 @@ export async function calculateProjectBilling(
   const totals = await invoices.first<Omit<ProjectBilling, 'contractValueCents' | 'remainingCents'>>(
     database.raw(INVOICE_TOTALS),
   );
-  const { changeOrdersCents } = await database('changeOrders')
-    .where({ projectId: project.id, status: 'approved' })
-    .first<{ changeOrdersCents: number }>(database.raw('coalesce(sum(amount_cents), 0) as change_orders_cents'));
 
-  const contractValueCents = project.contractBaseCents + changeOrdersCents;
+  const contractValueCents = await getContractValueCents(database, project);
   const billedCents = project.openingBilledCents + totals.billedCents;
   return {
     ...totals,

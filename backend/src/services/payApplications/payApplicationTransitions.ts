@@ -13,7 +13,7 @@ import { allocateInvoiceNumber, getCurrentParties, getDefaultTerms, mergeTerms }
 import { markInvoiceVoid } from '../invoices/invoiceTransitions';
 import { updatePayApplication } from './payApplicationDrafts';
 import { getPayApplication, lockPayApplication } from './payApplicationQueries';
-import { findLatestIssuedApplication } from './payApplicationRows';
+import { hasIssuedApplication } from './payApplicationRows';
 
 /** Returns the id of the new invoice, which is sent from the start. */
 async function insertApplicationInvoice(
@@ -68,7 +68,7 @@ export async function issuePayApplication(
 
 /** Without an issued application, only a signed proposal fixes the base contract. */
 async function restoreContractLock(trx: Knex.Transaction, projectId: string): Promise<void> {
-  if (await findLatestIssuedApplication(trx, projectId)) return;
+  if (await hasIssuedApplication(trx, projectId)) return;
   const signedProposal = await trx('proposals').where({ projectId, status: 'accepted' }).first('id');
   await trx('projects')
     .where({ id: projectId })

@@ -12,7 +12,7 @@ import { ConflictError, ValidationError } from '../../errors';
 import type { ProjectRow } from '../../models/project';
 import type { Actor } from '../auth/Actor';
 import { getProjectRow, lockProject } from '../projects/projectRows';
-import { findLatestIssuedApplication } from './payApplicationRows';
+import { hasIssuedApplication } from './payApplicationRows';
 
 /** A proposal line or change order can run to pages, and a row holds one short line. */
 function shortenDescription(description: string): string {
@@ -50,7 +50,7 @@ export async function getScheduleOfValues(
       scheduledValueCents: amountCents,
     })),
     isComplete: schedule !== undefined && sumScheduledValues(schedule.rows) === project.contractBaseCents,
-    isLocked: (await findLatestIssuedApplication(database, projectId)) !== undefined,
+    isLocked: await hasIssuedApplication(database, projectId),
   };
 }
 

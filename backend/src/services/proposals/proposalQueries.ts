@@ -12,7 +12,7 @@ import { applySearch } from '../../database/applySearch';
 import { fetchPage } from '../../database/fetchPage';
 import { NotFoundError } from '../../errors';
 import { getToday, type Actor } from '../auth/Actor';
-import { hasPayApplication } from '../signatures/contractRules';
+import { hasIssuedApplication } from '../payApplications/payApplicationRows';
 import { isExpired } from '../signatures/documentViews';
 import { getRelatedFields, isAwaitingSignature, type ProposalDocument } from '../signatures/signableDocuments';
 
@@ -46,7 +46,7 @@ export async function getProposal(database: Knex, actor: Actor, id: string): Pro
   return {
     ...omit(proposal, ['kind', 'companyId', 'snapshot']),
     ...(await getRelatedFields(database, proposal)),
-    hasPayApplication: await hasPayApplication(database, proposal.projectId),
+    hasPayApplication: await hasIssuedApplication(database, proposal.projectId),
     status: snapshot && isAwaitingSignature(proposal) && isExpired(snapshot, actor.now) ? 'expired' : status,
   };
 }

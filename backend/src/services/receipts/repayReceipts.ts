@@ -1,15 +1,15 @@
 import type { Reimbursement } from '@finish-tally/core/schemas/receipt';
 import type { Knex } from 'knex';
-import { ConflictError, NotFoundError } from '../../errors';
+import { ConflictError } from '../../errors';
 import type { Actor } from '../auth/Actor';
+import { getUserRow } from '../users/userQueries';
 import { queryReceipts, sumReceipts } from './receiptQueries';
 import { lockCompanyReceipts } from './receiptRows';
 
 /** Marks everything that the company owes one user as repaid. */
 export async function repayReceipts(trx: Knex.Transaction, actor: Actor, input: Reimbursement): Promise<Reimbursement> {
   const { userId } = input;
-  const user = await trx('users').where({ companyId: actor.companyId, id: userId }).first('id');
-  if (!user) throw new NotFoundError('User', userId);
+  await getUserRow(trx, actor.companyId, userId);
 
   await lockCompanyReceipts(trx, actor.companyId);
   const { totalCents } = await sumReceipts(trx, actor, { view: 'owed', userId });

@@ -4,7 +4,8 @@ import { pick } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { DocumentSnapshot } from '../../models/signable';
 import { getCompanyRow } from '../companies/companies';
-import { getContractValueCents } from './contractRules';
+import { getContractValueCents } from '../projects/getContractValueCents';
+import { getProjectRow } from '../projects/projectRows';
 import { getParties, isAwaitingSignature, queryDocumentRow, type SignableDocument } from './signableDocuments';
 
 export function hashSnapshot(snapshot: DocumentSnapshot): string {
@@ -34,7 +35,7 @@ export async function buildSnapshot(database: Knex, document: SignableDocument, 
     totalCents: document.amountCents,
     notes: null,
     validUntil: null,
-    contractBeforeCents: await getContractValueCents(database, document),
+    contractBeforeCents: await getContractValueCents(database, project),
   };
 }
 
@@ -46,7 +47,8 @@ export async function getCurrentSnapshot(
 ): Promise<DocumentSnapshot> {
   if (!document.snapshot) return buildSnapshot(database, document, now);
   if (document.kind === 'proposal' || !isAwaitingSignature(document)) return document.snapshot;
-  return { ...document.snapshot, contractBeforeCents: await getContractValueCents(database, document) };
+  const project = await getProjectRow(database, document.companyId, document.projectId);
+  return { ...document.snapshot, contractBeforeCents: await getContractValueCents(database, project) };
 }
 
 /** Puts an edit behind the public link. The edit of a declined or withdrawn document waits until it is sent again. */
