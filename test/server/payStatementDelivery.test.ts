@@ -24,6 +24,14 @@ describe('the PDF', () => {
     expect(text).toContain('This is gross pay, before taxes and deductions.');
   });
 
+  it('names the company as it was when issued', async () => {
+    const statement = await issueStatement(company);
+
+    await company.owner.patch('/company', { name: 'Santos Finishes' });
+
+    expect(await readStatementPdf(statement)).toContain('Brightside Painting');
+  });
+
   it('is in the worker’s language when the office downloads it', async () => {
     await company.worker.patch('/me', { language: 'es' });
 

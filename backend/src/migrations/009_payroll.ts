@@ -7,6 +7,7 @@ export async function up(database: Knex): Promise<void> {
       company_id uuid not null,
       user_id uuid not null,
       user_name text not null,
+      branding jsonb not null,
       period_start date not null,
       period_end date not null check (period_end >= period_start),
       days integer not null,

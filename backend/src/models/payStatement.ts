@@ -1,12 +1,14 @@
 import { getDecimalHours } from '@finish-tally/core/payroll/payLines';
 import type { PayStatement, PayStatementSummary } from '@finish-tally/core/schemas/payStatement';
 import type { Knex } from 'knex';
+import type { Branding } from './company';
 
 export interface PayStatementRow extends Omit<
   PayStatement,
   'regHours' | 'otHours' | 'doubleTimeHours' | 'mailDeliveries'
 > {
   companyId: string;
+  branding: Branding;
 }
 
 /** `lines` and `shifts` are JSON text. */
@@ -21,6 +23,7 @@ declare module 'knex/types/tables' {
   }
 }
 
-export function toPayStatementSummary({ companyId, lines, shifts, ...fields }: PayStatementRow): PayStatementSummary {
+export function toPayStatementSummary(row: PayStatementRow): PayStatementSummary {
+  const { companyId, branding, lines, shifts, ...fields } = row;
   return { ...fields, ...getDecimalHours(fields) };
 }

@@ -11,8 +11,10 @@ import type {
 import { compact, keyBy, omit } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
+import { toBranding, type Branding } from '../../models/company';
 import { toPayStatementSummary, type NewPayStatementRow } from '../../models/payStatement';
 import type { Actor } from '../auth/Actor';
+import { getCompanyRow } from '../companies/companies';
 import { lockUser, lockUsers } from '../users/userQueries';
 import { notifyPayees } from './payStatementMessages';
 import { getPayStatement, getPayStatementRow } from './payStatementQueries';
@@ -30,11 +32,17 @@ function assertIssuable({ userId, userName, blockers, totalCents }: PayStatement
   }
 }
 
-function buildRow(actor: Actor, preview: PayStatementPreview, id: string = randomUUID()): NewPayStatementRow {
+function buildRow(
+  actor: Actor,
+  branding: Branding,
+  preview: PayStatementPreview,
+  id: string = randomUUID(),
+): NewPayStatementRow {
   return {
     ...omit(preview, ['regHours', 'otHours', 'doubleTimeHours', 'issuedStatement', 'blockers', 'warnings']),
     id,
     companyId: actor.companyId,
+    branding,
     lines: JSON.stringify(preview.lines),
     shifts: JSON.stringify(preview.shifts),
     issuedAt: actor.now.toISOString(),
@@ -61,8 +69,9 @@ export async function issuePayRun(
   const previews = await previewPayStatements(trx, actor, getStatementPeriod(dates), newUsers);
   for (const preview of previews) assertIssuable(preview, payeesByUser[preview.userId]);
 
+  const branding = toBranding(await getCompanyRow(trx, actor.companyId));
   const newRows = await trx('payStatements')
-    .insert(previews.map((preview) => buildRow(actor, preview, payeesByUser[preview.userId]?.id)))
+    .insert(previews.map((preview) => buildRow(actor, branding, preview, payeesByUser[preview.userId]?.id)))
     .returning('*');
   await notifyPayees(trx, newRows, actor.now);
   return [...retriedRows, ...newRows].map(toPayStatementSummary);

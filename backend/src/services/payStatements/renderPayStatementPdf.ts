@@ -11,7 +11,7 @@ export async function renderPayStatementPdf(dependencies: Dependencies, statemen
   const { companyId, userId, userName, periodEnd } = statement;
   const { language } = await getUserRow(dependencies.database, companyId, userId);
   const { timeZone } = await getCompanyRow(dependencies.database, companyId);
-  const letterhead = await getLetterhead(dependencies, companyId);
+  const letterhead = await getLetterhead(dependencies, companyId, statement.branding);
   const document = buildPayStatementDocument(statement, letterhead, language, timeZone);
   return {
     fileName: `${document.title} ${userName} ${periodEnd}.pdf`,

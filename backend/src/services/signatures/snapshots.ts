@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { getLocalDate } from '@finish-tally/core/calendar';
 import { pick } from 'es-toolkit';
 import type { Knex } from 'knex';
+import { toBranding } from '../../models/company';
 import type { DocumentSnapshot } from '../../models/signable';
 import { getCompanyRow } from '../companies/companies';
 import { getContractValueCents } from '../projects/getContractValueCents';
@@ -20,7 +21,7 @@ export async function buildSnapshot(database: Knex, document: SignableDocument, 
     kind: document.kind,
     number: document.number,
     date: getLocalDate(now, company.timeZone),
-    company: pick(company, ['name', 'address', 'phone', 'licenseNumber', 'logoKey', 'timeZone']),
+    company: { ...toBranding(company), timeZone: company.timeZone },
     client: client && pick(client, ['name', 'address']),
     project: pick(project, ['name', 'address']),
     terms: company.defaultTerms,
