@@ -10,7 +10,8 @@ export interface MailMessage {
   /** Replaces the display name of MAIL_FROM, for mail sent on a contractor's behalf. */
   senderName?: string;
   replyTo?: { name: string; address: string };
-  attachments?: { filename: string; content: Buffer; contentType: string; cid?: string }[];
+  /** The extension of `filename` sets the content type. */
+  attachments?: { filename: string; content: Buffer; cid?: string }[];
 }
 
 export interface Mailer {

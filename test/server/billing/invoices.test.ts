@@ -18,6 +18,12 @@ beforeEach(async () => {
 const recordPayment = (input = {}) => owner.post(`${invoicePath}/payments`, input);
 const readPdfText = async (path: string) => (await readPdfPages(await owner.download(`${path}/pdf`))).join('\n');
 
+async function emailInvoice() {
+  const email = generateEmail();
+  await owner.post(`${invoicePath}/send`, { email });
+  return waitForMail(server, email, /^Invoice #1 from Brightside Painting$/);
+}
+
 async function assignNewClient(name: string) {
   const { id: clientId } = await owner.post('/clients', { name });
   await owner.patch(`/projects/${contract.project.id}`, { clientId });
@@ -62,14 +68,15 @@ describe('a sent invoice', () => {
     expect((await owner.get('/invoices')).items[0].clientName).toBe('Harper family');
   });
 
-  it('is emailed with its PDF, due date and payment instructions', async () => {
-    const email = generateEmail();
-    await owner.post(`${invoicePath}/send`, { email });
+  it('is emailed with its due date and payment instructions', async () => {
+    expect((await emailInvoice()).text).toContain('Payment is due by January 10, 2027.\n\nPay by check.');
+  });
 
-    const message = await waitForMail(server, email, /^Invoice #1 from Brightside Painting$/);
+  it('is attached to its email as a PDF', async () => {
+    const [attachment] = (await emailInvoice()).attachments;
 
-    expect(message.text).toContain('Payment is due by January 10, 2027.\n\nPay by check.');
-    expect((await readPdfPages(message.attachments[0].content))[0]).toContain('Balance due $2,000.00');
+    expect(attachment.headers.get('content-type').value).toBe('application/pdf');
+    expect((await readPdfPages(attachment.content))[0]).toContain('Balance due $2,000.00');
   });
 
   it('cannot be sent again once void', async () => {

@@ -1,7 +1,7 @@
 import { formatDate } from '@finish-tally/core/formatting';
 import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies';
-import { toSafeFileName } from '../../documents/Download';
+import type { Download } from '../../documents/Download';
 import type { MailMessage } from '../../external/Mailer';
 import type { InvoiceRow } from '../../models/invoice';
 import type { MailDeliveryRow } from '../../models/mailDelivery';
@@ -15,20 +15,12 @@ import { getInvoiceRow } from './invoiceRows';
 import { renderInvoicePdf } from './renderInvoicePdf';
 
 /** The invoice of a pay application travels with that application. */
-async function renderAttachments(
-  dependencies: Dependencies,
-  { companyId, id }: InvoiceRow,
-): Promise<MailMessage['attachments']> {
+async function renderAttachments(dependencies: Dependencies, { companyId, id }: InvoiceRow): Promise<Download[]> {
   const application = await dependencies.database('payApplications').where({ invoiceId: id }).first('id');
-  const downloads = compact([
+  return compact([
     await renderInvoicePdf(dependencies, companyId, id),
     application && (await renderPayApplicationPdf(dependencies, companyId, application.id)),
   ]);
-  return downloads.map(({ fileName, content }) => ({
-    filename: toSafeFileName(fileName),
-    content,
-    contentType: 'application/pdf',
-  }));
 }
 
 export async function buildInvoiceMail(

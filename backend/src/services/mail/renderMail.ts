@@ -1,6 +1,7 @@
 import { LIGHT_COLORS } from '@finish-tally/core/brand';
 import type { Language } from '@finish-tally/core/formatting';
 import { compact } from 'es-toolkit';
+import { toSafeFileName, type Download } from '../../documents/Download';
 import type { MailMessage } from '../../external/Mailer';
 import { renderView } from '../../renderView';
 
@@ -14,7 +15,7 @@ export interface MailContent {
   figure?: { label: string; value: string };
   paragraphs: string[];
   action?: { label: string; url: string };
-  attachments?: MailMessage['attachments'];
+  attachments?: Download[];
 }
 
 /** The contractor on whose behalf a message is sent. */
@@ -33,13 +34,9 @@ export function renderMail(content: MailContent, brand?: MailBrand): MailMessage
   const { to, subject, heading = subject, figure, paragraphs, action, attachments = [] } = content;
   const senderName = brand?.name ?? 'Finish Tally';
   const footerLines = [senderName, ...(brand?.contactLines ?? [])];
-  const logo = brand?.logo && {
-    filename: 'logo.png',
-    content: Buffer.from(brand.logo),
-    contentType: 'image/png',
-    cid: LOGO_CONTENT_ID,
-  };
+  const logo = brand?.logo && { filename: 'logo.png', content: Buffer.from(brand.logo), cid: LOGO_CONTENT_ID };
 
+  const files = attachments.map((file) => ({ filename: toSafeFileName(file.fileName), content: file.content }));
   const textBlocks = [
     heading,
     figure && `${figure.label}: ${figure.value}`,
@@ -58,7 +55,7 @@ export function renderMail(content: MailContent, brand?: MailBrand): MailMessage
       logoContentId: logo?.cid,
       colors: LIGHT_COLORS,
     }),
-    attachments: compact([...attachments, logo]),
+    attachments: compact([...files, logo]),
     ...(brand && { senderName, replyTo: { name: brand.name, address: brand.replyAddress } }),
   };
 }

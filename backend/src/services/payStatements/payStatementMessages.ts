@@ -2,7 +2,6 @@ import { formatDateRange, formatMoney, type Language } from '@finish-tally/core/
 import { getStatementPeriod } from '@finish-tally/core/payroll/payPeriods';
 import type { Knex } from 'knex';
 import type { Dependencies } from '../../dependencies';
-import { toSafeFileName } from '../../documents/Download';
 import { PAY_STATEMENT_LABELS } from '../../documents/payroll/payStatementLabels';
 import { NotFoundError } from '../../errors';
 import type { MailMessage } from '../../external/Mailer';
@@ -74,7 +73,6 @@ export async function buildPayStatementMail(
   if (!statement) throw new NotFoundError('PayStatement', documentId);
 
   const { language } = await getUserRow(database, companyId, statement.userId);
-  const { fileName, content } = await renderPayStatementPdf(dependencies, statement);
   const heading = getTitle(statement, language);
   return renderMail(
     {
@@ -84,7 +82,7 @@ export async function buildPayStatementMail(
       heading,
       figure: { label: PAY_STATEMENT_LABELS[language].grossPay, value: formatMoney(statement.totalCents) },
       paragraphs: [MESSAGES[language].attachment],
-      attachments: [{ filename: toSafeFileName(fileName), content, contentType: 'application/pdf' }],
+      attachments: [await renderPayStatementPdf(dependencies, statement)],
     },
     await getMailBrand(dependencies, companyId),
   );

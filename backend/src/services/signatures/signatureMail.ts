@@ -2,7 +2,6 @@ import { formatDate, formatMoney } from '@finish-tally/core/formatting';
 import { compact } from 'es-toolkit';
 import type { Knex } from 'knex';
 import type { Dependencies } from '../../dependencies';
-import { toSafeFileName } from '../../documents/Download';
 import type { MailMessage } from '../../external/Mailer';
 import type { MailDeliveryRow } from '../../models/mailDelivery';
 import { getMailBrand } from '../companies/branding';
@@ -49,14 +48,13 @@ function buildRequestContent({ snapshot }: DocumentView, url: string): MessageCo
 
 async function buildCopyContent(dependencies: Dependencies, view: DocumentView, url: string): Promise<MessageContent> {
   const { kind, number, company } = view.snapshot;
-  const { fileName, content } = await renderDocumentPdf(dependencies, view);
   const adjective = view.document.signedAt ? 'signed' : 'approved';
   return {
     subject: `Your ${adjective} ${KIND_TEXTS[kind].noun} #${number} from ${company.name}`,
     heading: `${getDocumentTitle(view.snapshot)} is ${adjective}`,
     paragraphs: compact([describeApproval(view), 'Your copy is attached. Keep it for your records.']),
     action: { label: 'View online', url },
-    attachments: [{ filename: toSafeFileName(fileName), content, contentType: 'application/pdf' }],
+    attachments: [await renderDocumentPdf(dependencies, view)],
   };
 }
 
