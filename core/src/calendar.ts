@@ -67,6 +67,21 @@ export function getStartOfDayMs(date: LocalDate, timeZone: string): number {
   return resolveLocalTime(date, '00:00', timeZone);
 }
 
+/** Exclusive: the start of the next day. */
+export function getEndOfDayMs(date: LocalDate, timeZone: string): number {
+  return getStartOfDayMs(addDays(date, 1), timeZone);
+}
+
+/** The instants that bound a range of dates. `end` is exclusive. */
+export interface PeriodBounds {
+  start: string;
+  end: string;
+}
+
+export function getPeriodBounds({ from, to }: DateRange, timeZone: string): PeriodBounds {
+  return { start: toIsoString(getStartOfDayMs(from, timeZone)), end: toIsoString(getEndOfDayMs(to, timeZone)) };
+}
+
 // A date-only ISO string parses as UTC midnight, so date arithmetic never depends on the device's zone.
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return toIsoString(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);

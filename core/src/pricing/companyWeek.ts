@@ -1,4 +1,4 @@
-import { addDays, getLocalDate, getStartOfDayMs, getWeekRange, listDates } from '../calendar';
+import { addDays, getEndOfDayMs, getLocalDate, getStartOfDayMs, getWeekRange, listDates } from '../calendar';
 import type { DateRange, Instant, LocalDate } from '../calendar';
 import type { OvertimeSettings, PricingSettings } from './pricingTypes';
 
@@ -22,7 +22,7 @@ export interface CompanyWeek extends DateRange {
 }
 
 function getCalendarDay(date: LocalDate, timeZone: string, startMs = getStartOfDayMs(date, timeZone)): CalendarDay {
-  return { date, startMs, endMs: getStartOfDayMs(addDays(date, 1), timeZone) };
+  return { date, startMs, endMs: getEndOfDayMs(date, timeZone) };
 }
 
 function getOvertimeSettings(weekStartDate: LocalDate, settings: PricingSettings): OvertimeSettings {

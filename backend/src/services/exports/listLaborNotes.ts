@@ -1,9 +1,9 @@
+import { getPeriodBounds } from '@finish-tally/core/calendar';
 import type { TimesheetQuery } from '@finish-tally/core/schemas/timesheet';
 import { compact } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { REPORT_LABELS } from '../../documents/reports/reportLabels';
 import type { Actor } from '../auth/Actor';
-import { getPeriodBounds } from '../payStatements/PayScope';
 import { getFilterConditions, queryPeriodCosts } from '../timesheets/periodCosts';
 import { countRows } from './Report';
 

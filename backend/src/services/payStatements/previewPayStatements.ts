@@ -1,4 +1,4 @@
-import type { DateRange } from '@finish-tally/core/calendar';
+import { getPeriodBounds, type DateRange } from '@finish-tally/core/calendar';
 import { getStatementPeriod } from '@finish-tally/core/payroll/payPeriods';
 import type {
   PayFigures,
@@ -15,7 +15,7 @@ import type { Actor } from '../auth/Actor';
 import { getCompanyRow } from '../companies/companies';
 import { listTimeBlockers, type WorkerProblem } from './payBlockers';
 import { calculatePayFigures } from './payFigures';
-import { getPeriodBounds, type PayScope } from './PayScope';
+import type { PayScope } from './PayScope';
 import { listPayWarnings } from './payWarnings';
 
 type IssuedPeriod = Pick<PayStatementRow, 'id' | 'userId' | 'periodStart' | 'periodEnd' | 'totalCents'>;

@@ -1,7 +1,7 @@
 import {
   addDays,
+  getEndOfDayMs,
   getLocalDate,
-  getStartOfDayMs,
   toEpochMs,
   toIsoString,
   type LocalDate,
@@ -14,7 +14,7 @@ export const WORKER_LIMIT = 15;
 
 /** Returns the company's midnight after `lastDate`. */
 export function getTrialEnd(lastDate: LocalDate, timeZone: string): string {
-  return toIsoString(getStartOfDayMs(addDays(lastDate, 1), timeZone));
+  return toIsoString(getEndOfDayMs(lastDate, timeZone));
 }
 
 /** The trial covers the day of sign-up and TRIAL_DAY_COUNT whole days after it. */

@@ -1,4 +1,4 @@
-import { addDays, getStartOfDayMs, toIsoString } from '@finish-tally/core/calendar';
+import { getEndOfDayMs, getStartOfDayMs, toIsoString } from '@finish-tally/core/calendar';
 import { getEntryPrice } from '@finish-tally/core/pricing/laborTotals';
 import type { Page } from '@finish-tally/core/schemas/page';
 import type { ClockEntry, TimeEntry, TimeEntryListQuery } from '@finish-tally/core/schemas/timeEntry';
@@ -52,7 +52,7 @@ export async function listTimeEntries(
   if (filter.userId) query.where('userId', filter.userId);
   if (filter.projectId) query.where('projectId', filter.projectId);
   if (filter.from) query.where('clockIn', '>=', toIsoString(getStartOfDayMs(filter.from, timeZone)));
-  if (filter.to) query.where('clockIn', '<', toIsoString(getStartOfDayMs(addDays(filter.to, 1), timeZone)));
+  if (filter.to) query.where('clockIn', '<', toIsoString(getEndOfDayMs(filter.to, timeZone)));
 
   const page = await fetchPage<UnpricedEntry>(query, filter, { table: 'timeEntries', sortKey: 'clockIn' });
   return { ...page, items: await loadPrices(database, actor, page.items) };

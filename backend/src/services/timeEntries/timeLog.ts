@@ -1,4 +1,11 @@
-import { addDays, expandToWeeks, getStartOfDayMs, getWeekRange, type DateRange } from '@finish-tally/core/calendar';
+import {
+  addDays,
+  expandToWeeks,
+  getEndOfDayMs,
+  getStartOfDayMs,
+  getWeekRange,
+  type DateRange,
+} from '@finish-tally/core/calendar';
 import type { ClockEntry } from '@finish-tally/core/schemas/timeEntry';
 import type { ClockSnapshot, TimeLog } from '@finish-tally/core/schemas/timeLog';
 import type { Knex } from 'knex';
@@ -15,7 +22,7 @@ export async function getTimeLog(database: Knex, actor: Actor, userId: string, r
   const { timeZone, weekStart } = actor.company;
   const { from, to } = expandToWeeks(range, weekStart);
   const startMs = getStartOfDayMs(addDays(from, -1), timeZone);
-  const endMs = getStartOfDayMs(addDays(to, 1), timeZone);
+  const endMs = getEndOfDayMs(to, timeZone);
   const entriesQuery = database('timeEntries')
     .where({ userId })
     .where(whereOverlapping(startMs, endMs))

@@ -1,8 +1,8 @@
+import { getPeriodBounds } from '@finish-tally/core/calendar';
 import { MAX_SHIFT_MS } from '@finish-tally/core/clockLimits';
 import type { TimesheetFlag, TimesheetQuery } from '@finish-tally/core/schemas/timesheet';
 import type { Knex } from 'knex';
 import type { Actor } from '../auth/Actor';
-import { getPeriodBounds } from '../payStatements/PayScope';
 import { getFilterConditions, getStatementName } from './periodCosts';
 
 /** `count` entries or requests have `flag` on the worker's clock-in `date`. */
