@@ -9,7 +9,7 @@ import { requireOffice } from '../middleware/roles';
 import { getCompanyRow } from '../services/companies/companies';
 import { createInvoice, deleteInvoice, updateInvoice } from '../services/invoices/invoiceDrafts';
 import { getInvoice, listInvoices } from '../services/invoices/invoiceQueries';
-import { getDefaultTerms } from '../services/invoices/invoiceRows';
+import { getDefaultTerms } from '../services/invoices/invoiceTerms';
 import { markInvoiceReviewed, sendInvoice, voidInvoice } from '../services/invoices/invoiceTransitions';
 import { getProjectBilling } from '../services/invoices/projectBilling';
 import { renderInvoicePdf } from '../services/invoices/renderInvoicePdf';

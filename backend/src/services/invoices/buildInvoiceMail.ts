@@ -1,6 +1,8 @@
 import { formatDate } from '@finish-tally/core/formatting';
 import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies';
+import { getBalanceFigure, getInvoiceTitle } from '../../documents/billing/buildInvoiceDocument';
+import { INVOICE_LABELS } from '../../documents/billing/invoiceLabels';
 import type { Download } from '../../documents/Download';
 import type { MailMessage } from '../../external/Mailer';
 import type { InvoiceRow } from '../../models/invoice';
@@ -9,8 +11,6 @@ import { getMailBrand } from '../companies/branding';
 import { renderMail } from '../mail/renderMail';
 import { renderPayApplicationPdf } from '../payApplications/payApplicationFiles';
 import { getProjectRow } from '../projects/projectRows';
-import { getBalanceFigure, getInvoiceTitle } from './buildInvoiceDocument';
-import { INVOICE_LABELS } from './invoiceLabels';
 import { getInvoiceRow } from './invoiceRows';
 import { renderInvoicePdf } from './renderInvoicePdf';
 

@@ -10,7 +10,8 @@ import { lockCompany } from '../companies/companies';
 import { lockProject } from '../projects/projectRows';
 import { replaceBilledItems } from './billedItems';
 import { getInvoice } from './invoiceQueries';
-import { allocateInvoiceNumber, getDefaultTerms, lockInvoice, mergeTerms } from './invoiceRows';
+import { allocateInvoiceNumber, lockInvoice } from './invoiceRows';
+import { getDefaultTerms, mergeTerms } from './invoiceTerms';
 import { priceInvoice } from './priceInvoice';
 import { assertNoApplications, assertRetainageCovered, calculateProjectBilling } from './projectBilling';
 

@@ -1,13 +1,8 @@
-import { addDays } from '@finish-tally/core/calendar';
-import type { InvoiceTerms } from '@finish-tally/core/schemas/invoice';
-import { DEFAULT_PAYMENT_TERM_DAYS, type InvoiceTermsInput } from '@finish-tally/core/schemas/invoiceInput';
-import { pick } from 'es-toolkit';
 import type { Knex } from 'knex';
 import { ConflictError, NotFoundError } from '../../errors';
 import { toBranding, type CompanyRow } from '../../models/company';
 import type { BillingParties, InvoiceRow } from '../../models/invoice';
 import type { ProjectRow } from '../../models/project';
-import { getToday, type Actor } from '../auth/Actor';
 import { getCompanyRow } from '../companies/companies';
 import { getProjectRow, lockProject } from '../projects/projectRows';
 
@@ -43,15 +38,6 @@ export async function allocateInvoiceNumber(trx: Knex.Transaction, company: Comp
     .where({ id: company.id })
     .update({ nextInvoiceNumber: number + 1 });
   return number;
-}
-
-export function getDefaultTerms(actor: Actor, company: CompanyRow, issueDate = getToday(actor)): InvoiceTerms {
-  const dueDate = addDays(issueDate, DEFAULT_PAYMENT_TERM_DAYS);
-  return { issueDate, dueDate, language: 'en', note: null, paymentInstructions: company.paymentInstructions };
-}
-
-export function mergeTerms(terms: InvoiceTerms, input: InvoiceTermsInput): InvoiceTerms {
-  return pick({ ...terms, ...input }, ['issueDate', 'dueDate', 'language', 'note', 'paymentInstructions']);
 }
 
 export async function getCurrentParties(database: Knex, companyId: string, projectId: string): Promise<BillingParties> {

@@ -1,8 +1,8 @@
 import type { Dependencies } from '../../dependencies';
+import { buildInvoiceDocument } from '../../documents/billing/buildInvoiceDocument';
+import { INVOICE_LABELS } from '../../documents/billing/invoiceLabels';
 import type { Download } from '../../documents/Download';
 import { getLetterhead } from '../companies/branding';
-import { buildInvoiceDocument } from './buildInvoiceDocument';
-import { INVOICE_LABELS } from './invoiceLabels';
 import { getCurrentParties, getInvoiceRow } from './invoiceRows';
 
 export async function renderInvoicePdf(dependencies: Dependencies, companyId: string, id: string): Promise<Download> {

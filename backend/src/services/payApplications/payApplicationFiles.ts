@@ -1,13 +1,13 @@
 import type { Knex } from 'knex';
 import type { Dependencies } from '../../dependencies';
-import type { Download } from '../../documents/Download';
-import { getLetterhead } from '../companies/branding';
-import { getCurrentParties, getInvoiceRow } from '../invoices/invoiceRows';
 import {
   buildPayApplicationDocument,
   buildPayApplicationWorkbook,
   type PrintedApplication,
-} from './payApplicationDocuments';
+} from '../../documents/billing/payApplicationDocuments';
+import type { Download } from '../../documents/Download';
+import { getLetterhead } from '../companies/branding';
+import { getCurrentParties, getInvoiceRow } from '../invoices/invoiceRows';
 import { getPayApplication } from './payApplicationQueries';
 
 /** An issued application prints the logo, names and addresses of its invoice's snapshot. */

@@ -8,7 +8,7 @@ import { formatNumber } from '@finish-tally/core/formatting';
 import { calculatePercentage } from '@finish-tally/core/money';
 import type { ContinuationRow, PayApplication } from '@finish-tally/core/schemas/payApplication';
 import { partition } from 'es-toolkit';
-import type { DataCell, DataTable } from '../../documents/dataTable';
+import type { DataCell, DataTable } from '../dataTable';
 
 export const AIA_DISCLAIMER =
   'This is an AIA-style pay application. It is not an AIA document, and the American Institute of Architects has not endorsed it.';

@@ -1,9 +1,9 @@
 import { formatDate, formatMoney, formatNumber } from '@finish-tally/core/formatting';
 import { compact } from 'es-toolkit';
-import type { DataColumn, DataTable } from '../../documents/dataTable';
-import type { Figure, Letterhead, PdfDocument } from '../../documents/pdf/pdfTypes';
-import { toTableBlock } from '../../documents/pdf/toTableBlock';
 import type { BillingParties, InvoiceRow } from '../../models/invoice';
+import type { DataColumn, DataTable } from '../dataTable';
+import type { Figure, Letterhead, PdfDocument } from '../pdf/pdfTypes';
+import { toTableBlock } from '../pdf/toTableBlock';
 import { INVOICE_LABELS, type InvoiceLabels } from './invoiceLabels';
 
 export function getInvoiceTitle({ language, number, totalCents }: InvoiceRow): string {

@@ -1,10 +1,10 @@
 import { formatDate, formatMoney } from '@finish-tally/core/formatting';
 import type { PayApplication } from '@finish-tally/core/schemas/payApplication';
 import { compact } from 'es-toolkit';
-import type { LabeledValue, Letterhead, PdfDocument, SignatureBlock, TotalsBlock } from '../../documents/pdf/pdfTypes';
-import { toTableBlock } from '../../documents/pdf/toTableBlock';
-import type { Workbook } from '../../documents/workbook/workbookTypes';
 import type { BillingParties } from '../../models/invoice';
+import type { LabeledValue, Letterhead, PdfDocument, SignatureBlock, TotalsBlock } from '../pdf/pdfTypes';
+import { toTableBlock } from '../pdf/toTableBlock';
+import type { Workbook } from '../workbook/workbookTypes';
 import {
   AIA_DISCLAIMER,
   buildChangeOrderTable,
