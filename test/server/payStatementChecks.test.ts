@@ -34,9 +34,14 @@ describe('blockers', () => {
     expect(await listBlockers()).toEqual([]);
   });
 
-  it('an entry that needs review blocks until the office confirms it', async () => {
+  it('an entry that needs review links to its page', async () => {
     const { id } = await addUnconfirmedEntry();
+
     expect(await listBlockers()).toEqual([{ type: 'needs_review', date: '2027-01-07', path: `/time-entries/${id}` }]);
+  });
+
+  it('an entry that the office has confirmed does not block', async () => {
+    const { id } = await addUnconfirmedEntry();
 
     await company.owner.patch(`/time-entries/${id}`, {});
 
@@ -99,10 +104,15 @@ describe('warnings', () => {
     ]);
   });
 
-  it('a phone is flagged until it syncs after the period', async () => {
+  it('a phone that last synced within the period is flagged', async () => {
     await company.worker.post('/clock/sync', { hasEmptyQueue: true });
     server.setNow('2027-01-11 08:00');
+
     expect(await listWarnings()).toMatchObject([{ type: 'phone_not_synced' }]);
+  });
+
+  it('a phone that has synced since the period is not flagged', async () => {
+    server.setNow('2027-01-11 08:00');
 
     await company.worker.post('/clock/sync', { hasEmptyQueue: true });
 
