@@ -13,7 +13,7 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 /** Longer than the idle timeout of common proxies, so that the proxy closes an idle connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
-export interface RunningServer {
+interface RunningServer {
   /** Finishes the requests and jobs in progress, then releases every resource. */
   stop: () => Promise<void>;
 }

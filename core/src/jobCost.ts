@@ -1,13 +1,13 @@
 import { applyPercentage, calculatePercentage } from './money';
 
-export interface JobCostInput {
+interface JobCostInput {
   contractValueCents: number;
   laborCostCents: number;
   materialsCostCents: number;
   laborBurdenPct: number;
 }
 
-export interface JobMargin {
+interface JobMargin {
   laborBurdenCents: number;
   totalCostCents: number;
   marginCents: number;

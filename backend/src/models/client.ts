@@ -1,6 +1,6 @@
 import type { Client } from '@finish-tally/core/schemas/client';
 
-export interface ClientRow extends Client {
+interface ClientRow extends Client {
   companyId: string;
 }
 

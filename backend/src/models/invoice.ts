@@ -30,13 +30,13 @@ export interface InvoiceRow extends Omit<Invoice, JoinedField> {
 
 type InvoiceWrite = Partial<Omit<InvoiceRow, 'lines' | 'parties'> & { lines: string; parties: string }>;
 
-export interface InvoicePaymentRow extends InvoicePayment {
+interface InvoicePaymentRow extends InvoicePayment {
   companyId: string;
   invoiceId: string;
   createdAt: string;
 }
 
-export interface BilledItemRow {
+interface BilledItemRow {
   companyId: string;
   invoiceId: string;
   timeEntryId: string | null;

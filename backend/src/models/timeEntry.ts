@@ -6,7 +6,7 @@ export interface TimeEntryRow extends Omit<ClockEntry, 'projectName'> {
   isNoteEdited: boolean;
 }
 
-export interface TimeEntryChangeRow extends Omit<TimeEntryChange, 'changedByName'> {
+interface TimeEntryChangeRow extends Omit<TimeEntryChange, 'changedByName'> {
   companyId: string;
   timeEntryId: string;
   changedBy: string;

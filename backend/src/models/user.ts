@@ -9,7 +9,7 @@ export interface UserRow extends Omit<User, 'hasPassword' | 'hourlyRateCents'> {
   createdAt: string;
 }
 
-export interface SessionRow {
+interface SessionRow {
   tokenHash: string;
   companyId: string;
   userId: string;

@@ -1,6 +1,6 @@
 import type { User } from '../schemas/user';
 
-export interface PayrollName {
+interface PayrollName {
   firstName: string;
   lastName: string;
   /** True when the split is a guess: the name is not two words, and a payroll name is missing. */

@@ -9,7 +9,7 @@ const NEVADA_RATE_THRESHOLD_CENTS = 1800;
 const COLORADO_MAX_BREAK_MS = HOUR_MS;
 
 /** The time in a segment that a state's rule pays at a premium, whatever the week's total. */
-export interface DailyPremium {
+interface DailyPremium {
   overtimeMs: number;
   doubleTimeMs: number;
 }

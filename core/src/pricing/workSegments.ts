@@ -2,7 +2,7 @@ import { getLocalDate, toEpochMs, truncateToMinute, type LocalDate } from '../ca
 import type { CalendarDay } from './companyWeek';
 import type { PricingEntry, PricingRate, WorkSegment } from './pricingTypes';
 
-export interface PaidInterval {
+interface PaidInterval {
   startMs: number;
   endMs: number;
 }

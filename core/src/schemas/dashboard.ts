@@ -19,7 +19,7 @@ const actionItemTypeSchema = z.enum([
 export type ActionItemType = z.infer<typeof actionItemTypeSchema>;
 
 /** A row of "Needs you". The app words `type` with whichever of the optional values that type carries. */
-export const actionItemSchema = z.object({
+const actionItemSchema = z.object({
   // An app that is older than the server shows a type that it does not know as `other`.
   type: actionItemTypeSchema.catch('other'),
   /** The in-app path of the screen that resolves the item. */

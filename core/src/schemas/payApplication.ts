@@ -68,7 +68,7 @@ export const payApplicationSchema = figuresSchema.extend({
 });
 export type PayApplication = z.infer<typeof payApplicationSchema>;
 
-export const payApplicationSummarySchema = payApplicationSchema.omit({ rows: true });
+const payApplicationSummarySchema = payApplicationSchema.omit({ rows: true });
 export type PayApplicationSummary = z.infer<typeof payApplicationSummarySchema>;
 export const payApplicationPageSchema = createPageSchema(payApplicationSummarySchema);
 

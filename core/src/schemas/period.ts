@@ -3,7 +3,7 @@ import { countDaysBetween, type DateRange } from '../calendar';
 import { dateSchema, describeRule } from './fields';
 
 /** The limit of a pay period, a timesheet and an export. */
-export const MAX_PERIOD_DAY_COUNT = 366;
+const MAX_PERIOD_DAY_COUNT = 366;
 
 /** Adds the rules of a period to a schema that holds its dates. A violation is reported on `endKey`. */
 export function addPeriodRules<Schema extends z.ZodType>(

@@ -19,7 +19,7 @@ export const MAX_PROPOSAL_LINE_COUNT = 200;
 /** Bounds the time and memory that the PDF takes, in a process that all companies share. */
 const MAX_TOTAL_DESCRIPTION_LENGTH = 50_000;
 
-export const proposalLineSchema = z.object({
+const proposalLineSchema = z.object({
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(1),
   quantity: decimalSchema.positive().max(1_000_000),
   /** Negative for a discount. */
@@ -70,7 +70,7 @@ export type ProposalStatus = z.infer<typeof proposalStatusSchema>;
 export const PROPOSAL_GROUPS = ['draft', 'pending', 'accepted', 'closed'] as const;
 export type ProposalGroup = (typeof PROPOSAL_GROUPS)[number];
 
-export const proposalSummarySchema = signableSummarySchema.extend({
+const proposalSummarySchema = signableSummarySchema.extend({
   status: proposalStatusSchema,
   projectName: z.string(),
   clientName: z.string().nullable(),

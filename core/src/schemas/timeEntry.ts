@@ -100,7 +100,7 @@ export const timeEntrySnapshotSchema = clockEntrySchema.pick({
 });
 export type TimeEntrySnapshot = z.infer<typeof timeEntrySnapshotSchema>;
 
-export const timeEntryChangeSchema = z.object({
+const timeEntryChangeSchema = z.object({
   id: z.number(),
   action: z.enum(['created', 'edited', 'confirmed', 'deleted']),
   changedByName: z.string(),

@@ -7,7 +7,7 @@ import type { ColumnType, DataTable } from '../dataTable';
 /** The event loop serves other requests between batches of this many rows. */
 const BATCH_ROW_COUNT = 500;
 
-export interface CsvOptions {
+interface CsvOptions {
   /** Excel needs the mark to decode UTF-8. An importer may read it as part of the first header. */
   hasByteOrderMark?: boolean;
 }

@@ -12,7 +12,7 @@ const DENSE_COLUMN_COUNT = 7;
 const DENSE_FONT_SIZE = 8.5;
 
 /** In points. `widths` excludes the padding on each side of a cell. */
-export interface TableDimensions {
+interface TableDimensions {
   fontSize: number;
   padding: number;
   widths: number[];

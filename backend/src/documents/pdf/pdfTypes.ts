@@ -82,7 +82,7 @@ export interface SignatureBlock extends HeadedBlock {
 }
 
 /** Columns of equal width, each a list of blocks. */
-export interface ColumnsBlock extends HeadedBlock {
+interface ColumnsBlock extends HeadedBlock {
   type: 'columns';
   columns: ContentBlock[][];
 }

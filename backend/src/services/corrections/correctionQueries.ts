@@ -32,7 +32,7 @@ export async function getCorrectionRequest(database: Knex, actor: Actor, id: str
   const request = await selectRequests(database, actor)
     .where('correctionRequests.id', id)
     .first<CorrectionRequest | undefined>();
-  if (!request) throw new NotFoundError('CorrectionRequest', id);
+  if (!request) throw new NotFoundError('Correction request', id);
   return request;
 }
 

@@ -43,7 +43,7 @@ export async function createCorrectionRequest(
   if (!timeEntryId) return insertCorrectionRequest(trx, actor, { ...input, id });
 
   const entry = await getClockEntry(trx, actor, timeEntryId);
-  if (entry.userId !== actor.userId) throw new NotFoundError('TimeEntry', timeEntryId);
+  if (entry.userId !== actor.userId) throw new NotFoundError('Time entry', timeEntryId);
   if (await trx('correctionRequests').where({ timeEntryId, status: 'pending' }).first('id')) {
     throw new ConflictError('correction_pending', `Time entry ${timeEntryId} already has a pending correction request`);
   }

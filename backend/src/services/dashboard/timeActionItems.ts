@@ -8,7 +8,7 @@ import { getCompanyRow } from '../companies/companies';
 import { selectEntries, type UnpricedEntry } from '../timeEntries/timeEntryQueries';
 
 /** Further items of a type appear as the first ones are resolved. */
-export const MAX_ITEMS_PER_TYPE = 20;
+const MAX_ITEMS_PER_TYPE = 20;
 
 export async function listShiftItems(database: Knex, actor: Actor): Promise<ActionItem[]> {
   const overdueClockIn = toIsoString(actor.now.getTime() - MAX_SHIFT_MS);

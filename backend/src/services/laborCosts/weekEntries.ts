@@ -12,7 +12,7 @@ export const PRICING_COLUMNS = ['id', 'companyId', 'userId', 'projectId', 'clock
 export type PricingEntryRow = Pick<TimeEntryRow, (typeof PRICING_COLUMNS)[number]>;
 
 /** A company week with the entries of one worker that can affect its price. */
-export interface WeekEntries {
+interface WeekEntries {
   week: CompanyWeek;
   entries: PricingEntryRow[];
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@finish-tally/core/calendar';
 import type { Language } from '@finish-tally/core/formatting';
 import type { NotificationType } from '@finish-tally/core/schemas/notification';
+import { truncate } from 'es-toolkit/compat';
 import type { Knex } from 'knex';
 import { enqueueJobs } from '../../jobs/enqueueJob';
 
@@ -19,8 +20,7 @@ const MAX_TEXT_LENGTH = 500;
 const DELIVERY_TIMEOUT_MS = 5 * MINUTE_MS;
 
 function truncateText(text: string): string {
-  const characters = Array.from(text);
-  return characters.length > MAX_TEXT_LENGTH ? `${characters.slice(0, MAX_TEXT_LENGTH).join('')}…` : text;
+  return truncate(text, { length: MAX_TEXT_LENGTH, omission: '…' });
 }
 
 /** Sends each user their own content, with the same number of queries for any number of users. Skips deactivated users. */

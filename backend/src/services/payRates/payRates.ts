@@ -51,7 +51,7 @@ export async function getPayRate(database: Knex, { companyId }: Actor, id: strin
   const rate = await database('payRates')
     .where({ companyId, id })
     .first(...PAY_RATE_COLUMNS);
-  if (!rate) throw new NotFoundError('PayRate', id);
+  if (!rate) throw new NotFoundError('Pay rate', id);
   return rate;
 }
 

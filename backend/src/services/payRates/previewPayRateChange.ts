@@ -16,7 +16,7 @@ export async function previewPayRateChange(
 ): Promise<PayRateImpact> {
   const currentRates = await listPayRates(database, actor, userId);
   const removedRate = currentRates.find((rate) => rate.id === removedRateId);
-  if (removedRateId && !removedRate) throw new NotFoundError('PayRate', removedRateId);
+  if (removedRateId && !removedRate) throw new NotFoundError('Pay rate', removedRateId);
   const keptRates = currentRates.filter(
     (rate) => rate !== removedRate && rate.effectiveFrom !== addedRate?.effectiveFrom,
   );

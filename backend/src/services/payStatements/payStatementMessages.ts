@@ -70,7 +70,7 @@ export async function buildPayStatementMail(
 ): Promise<MailMessage> {
   const { database } = dependencies;
   const statement = await database('payStatements').where({ companyId, id: documentId }).first();
-  if (!statement) throw new NotFoundError('PayStatement', documentId);
+  if (!statement) throw new NotFoundError('Pay statement', documentId);
 
   const { language } = await getUserRow(database, companyId, statement.userId);
   const heading = getTitle(statement, language);

@@ -10,7 +10,7 @@ import { listMailDeliveries } from '../mail/mailDeliveries';
 
 export async function getPayStatementRow(database: Knex, actor: Actor, id: string): Promise<PayStatementRow> {
   const row = await database('payStatements').where(getVisibilityFilter(actor, 'payStatements')).where({ id }).first();
-  if (!row) throw new NotFoundError('PayStatement', id);
+  if (!row) throw new NotFoundError('Pay statement', id);
   return row;
 }
 

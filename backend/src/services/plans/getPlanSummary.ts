@@ -5,7 +5,7 @@ import type { Settings } from '../../settings';
 import { getToday, type Actor } from '../auth/Actor';
 import { getLastTrialDate } from './trial';
 
-export interface PlanSummary {
+interface PlanSummary {
   status: PlanStatus;
   /** The price of the current order, or else today's price. */
   monthlyPriceCents: number;

@@ -11,7 +11,7 @@ const MAX_SIDE_PIXELS = 3200;
 const THUMBNAIL_SIDE_PIXELS = 192;
 const IMAGE_KEY_PATTERN = /^(?<id>[\da-f-]{36})_(0|90|180|270)(?<thumbnailSuffix>_thumbnail)?\.jpg$/;
 
-export interface ReceiptImages {
+interface ReceiptImages {
   image: EncodedImage;
   thumbnail: EncodedImage;
   rotationDegrees: number;

@@ -29,6 +29,6 @@ export async function getClockEntry(database: Knex, actor: Actor, id: string): P
     .where(getVisibilityFilter(actor, 'timeEntries'))
     .where({ id })
     .first<ClockEntry | undefined>(getClockEntryColumns(database));
-  if (!entry) throw new NotFoundError('TimeEntry', id);
+  if (!entry) throw new NotFoundError('Time entry', id);
   return entry;
 }

@@ -37,7 +37,7 @@ async function loadPrices(database: Knex, actor: Actor, entries: UnpricedEntry[]
 export async function getTimeEntry(database: Knex, actor: Actor, id: string): Promise<TimeEntry> {
   const entries = await selectEntries(database, actor).where('timeEntries.id', id).select<UnpricedEntry[]>();
   const [entry] = await loadPrices(database, actor, entries);
-  if (!entry) throw new NotFoundError('TimeEntry', id);
+  if (!entry) throw new NotFoundError('Time entry', id);
   return entry;
 }
 

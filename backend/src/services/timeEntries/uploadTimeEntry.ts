@@ -58,7 +58,7 @@ async function completeEntry(
   const { id, clockOut, endedForLunch } = upload;
   async function updateEntry(closing?: ClosingColumns): Promise<ClockEntry> {
     const entry = await updateUploadedEntry(trx, actor, upload, closing);
-    if (!entry) throw new NotFoundError('TimeEntry', id);
+    if (!entry) throw new NotFoundError('Time entry', id);
     return entry;
   }
   if (stored.clockOut !== null || !clockOut) return updateEntry();
@@ -86,7 +86,7 @@ async function applyUpload(trx: Knex.Transaction, actor: Actor, upload: TimeEntr
     .options({ name: 'findUploadedEntry' });
 
   if (!stored) return insertEntry(trx, actor, upload);
-  if (stored.userId !== actor.userId) throw new NotFoundError('TimeEntry', id);
+  if (stored.userId !== actor.userId) throw new NotFoundError('Time entry', id);
   return stored.deletedAt ? getClockEntry(trx, actor, id) : completeEntry(trx, actor, stored, upload);
 }
 

@@ -5,7 +5,7 @@ import { rankCandidates, type Candidate } from './candidates';
 import { listPrintedAmounts } from './printedAmounts';
 import { detectSign } from './returnDetection';
 
-export type TotalFields = Pick<
+type TotalFields = Pick<
   ReceiptReading,
   'amountCents' | 'isAmountVerified' | 'candidateAmountsCents' | 'amountRegion' | 'ocrConfidence'
 >;

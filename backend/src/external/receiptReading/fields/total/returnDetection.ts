@@ -3,7 +3,7 @@ import type { TextLine } from '../../textLine';
 import { normalizeLabel } from './amountRoles';
 import type { PrintedAmount } from './printedAmounts';
 
-export interface TotalSign {
+interface TotalSign {
   sign: 1 | -1;
   /** False when the receipt's minus signs contradict each other. */
   isCertain: boolean;
