@@ -44,7 +44,7 @@ export async function startServer(dependencies: Dependencies, app: RequestListen
 
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const socketServer = await startSocketServer(dependencies, httpServer);
-  const jobRunner = await startJobRunner(dependencies);
+  const jobRunner = startJobRunner(dependencies);
   await startListening(httpServer, settings);
   logger.info({ port: settings.port }, 'Server is listening');
 

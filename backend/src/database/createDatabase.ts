@@ -1,6 +1,7 @@
 import { camelCase, memoize } from 'es-toolkit';
 import knex, { type Knex } from 'knex';
 import pg from 'pg';
+import { getConnectionConfig } from './getConnectionConfig';
 
 const { builtins } = pg.types;
 const typeParsers = new pg.TypeOverrides();
@@ -29,8 +30,7 @@ export function createDatabase(databaseUrl: string): Knex {
   return knex({
     client: 'pg',
     connection: {
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: 5000,
+      ...getConnectionConfig(databaseUrl),
       types: { getTypeParser: (oid: number) => typeParsers.getTypeParser(oid) },
     },
     pool: { min: 0, max: 10 },

@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { getConnectionConfig } from '../database/getConnectionConfig';
 
 const CHANNEL = 'company_events';
 const RECONNECT_DELAY_MS = 1000;
@@ -43,7 +44,7 @@ export async function listenForCompanyEvents(options: ListenerOptions): Promise<
   }
 
   async function openConnection(): Promise<void> {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true, keepAliveInitialDelayMillis: 10_000 });
+    client = new pg.Client(getConnectionConfig(databaseUrl));
     client.on('error', logFailure);
     client.once('end', scheduleReconnect);
     client.on('notification', ({ payload = '{}' }) => {
