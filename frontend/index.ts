@@ -20,6 +20,7 @@ import { NativeDateTimeInput } from './src/services/native/NativeDateTimeInput';
 import { registerBackgroundSync } from './src/services/native/registerBackgroundSync';
 import { secureTokenStore } from './src/services/native/secureTokenStore';
 import { createSocketPushService } from './src/services/push/createSocketPushService';
+import { subscribeToForeground } from './src/services/subscribeToForeground';
 
 const serverUrl = getServerUrl();
 
@@ -32,6 +33,7 @@ const app = createApp({
   createId: randomUUID,
   deviceLocale: getLocales()[0].languageTag,
   network: expoNetworkMonitor,
+  subscribeToForeground,
   location: expoLocationService,
   push: createSocketPushService(serverUrl, WebSocket),
   notifications: expoLocalNotifications,

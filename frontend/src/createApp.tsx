@@ -40,7 +40,10 @@ export function createApp(services: AppServices, options: AppOptions = {}): App 
     async synchronize() {
       await startup;
       const state = auth.store.getState();
-      if (state.status === 'signedIn') await state.session.synchronize();
+      if (state.status !== 'signedIn') return;
+      await state.session.synchronize();
+      // The system may suspend the app as soon as the task ends.
+      await state.session.saveQueryCache();
     },
     stop: () => auth.stopSession(),
   };

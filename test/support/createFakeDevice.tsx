@@ -1,5 +1,6 @@
 import { Blob } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
+import { subscribeToForeground } from '@finish-tally/frontend/src/services/subscribeToForeground';
 import { useEffect, useImperativeHandle } from 'react';
 import { TextInput, View } from 'react-native';
 
@@ -82,6 +83,7 @@ export function createFakeDevice() {
         return networkListeners.add(listener);
       },
     },
+    subscribeToForeground,
     location: { getCurrentLocation: async () => state.location },
     notifications: {
       requestPermission: async () => true,

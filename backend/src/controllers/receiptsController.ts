@@ -1,6 +1,7 @@
 import { idParamsSchema } from '@finish-tally/core/schemas/fields';
 import {
   receiptCaptureSchema,
+  receiptDeletionQuerySchema,
   receiptInputSchema,
   receiptListQuerySchema,
   receiptPatchSchema,
@@ -51,7 +52,8 @@ export function createReceiptsRouter(dependencies: Dependencies): Router {
 
   router.delete('/receipts/:id', requireUser, async (request, response) => {
     const { id } = idParamsSchema.parse(request.params);
-    await database.transaction((trx) => deleteReceipt(trx, getActor(request), id));
+    const { capturedAt } = receiptDeletionQuerySchema.parse(request.query);
+    await database.transaction((trx) => deleteReceipt(trx, getActor(request), id, capturedAt));
     response.status(204).end();
   });
 

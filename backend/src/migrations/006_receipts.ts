@@ -37,6 +37,7 @@ export async function up(database: Knex): Promise<void> {
              else 'ready' end
       ) stored,
       created_at timestamptz(3) not null,
+      saved_at timestamptz(3),
       deleted_at timestamptz(3),
       unique (id, company_id),
       foreign key (company_id, user_id) references users (company_id, id) on delete cascade,

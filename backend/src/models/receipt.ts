@@ -7,6 +7,8 @@ export interface ReceiptRow extends Omit<Receipt, 'userName' | 'projectName'> {
   sequenceNumber: number;
   /** False while `purchaseDate` is the day of capture or the date that was read. */
   isDateTyped: boolean;
+  /** When the user saved the stored details. */
+  savedAt: string | null;
   isDuplicateDismissed: boolean;
   /** `status` is generated from these three columns. */
   isPhotoExpected: boolean;

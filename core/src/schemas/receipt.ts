@@ -86,8 +86,13 @@ export type ReceiptDetails = z.infer<typeof receiptDetailsSchema>;
 export const receiptCaptureSchema = z.object({ id: idSchema.optional(), capturedAt: instantSchema.optional() });
 export type ReceiptCapture = z.infer<typeof receiptCaptureSchema>;
 
+/** With `capturedAt`, an unknown id is stored as deleted, so that a request still in flight cannot create it. */
+export const receiptDeletionQuerySchema = receiptCaptureSchema.pick({ capturedAt: true });
+
 export const receiptInputSchema = receiptDetailsSchema.extend({
   ...receiptCaptureSchema.shape,
+  /** When the user saved. A request that arrives after a later save changes nothing. */
+  savedAt: instantSchema.optional(),
   /** True when an upload will follow. */
   hasPhoto: z.boolean().default(false),
 });

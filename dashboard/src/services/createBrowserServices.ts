@@ -1,5 +1,6 @@
 import type { AppServices, Authentication } from '@finish-tally/frontend/src/services/AppServices';
 import { createSocketPushService } from '@finish-tally/frontend/src/services/push/createSocketPushService';
+import { subscribeToForeground } from '@finish-tally/frontend/src/services/subscribeToForeground';
 import axios from 'axios';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserHaptics } from './browserHaptics';
@@ -20,6 +21,7 @@ export function createBrowserServices(serverUrl: string, authentication: Authent
     createId: () => crypto.randomUUID(),
     deviceLocale: navigator.language,
     network: browserNetworkMonitor,
+    subscribeToForeground,
     location: browserLocationService,
     push: createSocketPushService(serverUrl, WebSocket),
     notifications: browserLocalNotifications,

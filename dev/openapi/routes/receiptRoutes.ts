@@ -1,5 +1,6 @@
 import {
   receiptCaptureSchema,
+  receiptDeletionQuerySchema,
   receiptInputSchema,
   receiptListQuerySchema,
   receiptPageSchema,
@@ -47,7 +48,13 @@ export const RECEIPT_ROUTES: ApiRoute[] = [
     body: receiptPatchSchema,
     response: receiptSchema,
   },
-  { method: 'delete', path: '/receipts/:id', summary: 'Delete a receipt', roles: ROLES },
+  {
+    method: 'delete',
+    path: '/receipts/:id',
+    summary: 'Delete a receipt',
+    roles: ROLES,
+    query: receiptDeletionQuerySchema,
+  },
   {
     method: 'post',
     path: '/reimbursements',

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import type { z } from 'zod';
 import { useSession } from '../contexts/SessionContext';
 import type { QueryParams } from '../services/api/ApiClient';
-import { getQueryOptions } from '../services/api/getQueryOptions';
+import { getQueryOptions, isValidResponse } from '../services/api/getQueryOptions';
 
 /** How often a screen refetches figures that grow while someone is on the clock. */
 export const LIVE_REFETCH_INTERVAL_MS = 15_000;
@@ -56,6 +56,7 @@ export function usePagedQuery<Data extends Page<unknown>>(
     queryFn: ({ pageParam }) => api.get(path, schema, { ...params, cursor: pageParam || undefined }),
     initialPageParam: '',
     getNextPageParam: (page: Data) => page.nextCursor,
+    select: (data) => (data.pages.every((page) => isValidResponse(schema, page)) ? data : undefined),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
     ...options,

@@ -12,6 +12,7 @@ import type {
   PointMapProps,
   SharingService,
   TokenStore,
+  Unsubscribe,
 } from './deviceInterfaces';
 import type { PushService } from './push/PushService';
 
@@ -33,6 +34,8 @@ export interface AppServices {
   /** A language tag such as `es-MX`. */
   deviceLocale: string;
   network: NetworkMonitor;
+  /** Calls `listener` each time the app returns to the foreground. */
+  subscribeToForeground: (listener: () => void) => Unsubscribe;
   location: LocationService;
   push: PushService;
   notifications: LocalNotifications;

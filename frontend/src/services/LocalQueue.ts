@@ -2,7 +2,7 @@ import { errorDetailsSchema, type ErrorDetails } from '@finish-tally/core/schema
 import { Mutex } from 'es-toolkit/promise';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { isRejection } from './api/ApiError';
+import { ApiError, isRejection } from './api/ApiError';
 import type { AppServices } from './AppServices';
 import { logFailure } from './logFailure';
 import { runWithLock } from './runWithLock';
@@ -171,7 +171,7 @@ export class LocalQueue<Payload extends { id: string }> {
   private updateState(update: (state: QueueState<Payload>) => QueueState<Payload>): Promise<void> {
     return runWithLock(this.storageMutex, async () => {
       const state = update(await this.readState());
-      if (this.isStopped) throw new Error(`LocalQueue ${this.options.op} is stopped`);
+      if (this.isStopped) throw new ApiError(401, 'unauthenticated', `LocalQueue ${this.options.op} is stopped`);
       await this.storedState.save(state);
       this.store.setState(state);
     });

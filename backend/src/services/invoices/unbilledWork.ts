@@ -7,6 +7,7 @@ import type { ReceiptRow } from '../../models/receipt';
 import type { TimeEntryRow } from '../../models/timeEntry';
 import type { Actor } from '../auth/Actor';
 import { getProjectRow } from '../projects/projectRows';
+import { lockCompanyReceipts } from '../receipts/receiptRows';
 
 type EntryRow = TimeEntryRow & { userName: string };
 
@@ -49,6 +50,8 @@ export async function getUnbilledWork(
     .where('clockIn', '<', toIsoString(getStartOfDayMs(addDays(throughDate, 1), actor.company.timeZone)))
     .orderBy(['users.name', 'clockIn'])
     .select<EntryRow[]>('timeEntries.*', 'users.name as userName');
+  // A receipt's edit also writes its duplicates, so it could deadlock with the share locks below.
+  if (database.isTransaction) await lockCompanyReceipts(database, actor.companyId);
   const receipts = await queryUnbilledRows(database, 'receipts', project.id, excludedInvoiceId)
     .where('purchaseDate', '<=', throughDate)
     .orderBy(['purchaseDate', 'sequenceNumber'])

@@ -5,7 +5,7 @@ import type { ReceiptChanges, ReceiptRow } from '../../models/receipt';
 import { getVisibilityFilter, type Actor } from '../auth/Actor';
 import { enqueueImageDeletion } from './receiptImages';
 import { getReceipt } from './receiptQueries';
-import { lockCompanyReceipts, toTypedChanges, writeReceipt } from './receiptRows';
+import { createOrLockReceipt, lockCompanyReceipts, toTypedChanges, writeReceipt } from './receiptRows';
 
 async function lockEditableReceipt(trx: Knex.Transaction, actor: Actor, id: string): Promise<ReceiptRow> {
   await lockCompanyReceipts(trx, actor.companyId);
@@ -54,7 +54,16 @@ export async function updateReceipt(
 }
 
 /** The row stays, so that a retry cannot recreate the receipt. So does the photo of a saved one, which may be billed. */
-export async function deleteReceipt(trx: Knex.Transaction, actor: Actor, id: string): Promise<void> {
+export async function deleteReceipt(
+  trx: Knex.Transaction,
+  actor: Actor,
+  id: string,
+  capturedAt?: string,
+): Promise<void> {
+  if (capturedAt) {
+    await lockCompanyReceipts(trx, actor.companyId);
+    await createOrLockReceipt(trx, actor, { id, capturedAt });
+  }
   const row = await lockEditableReceipt(trx, actor, id);
   await writeReceipt(trx, row, { deletedAt: actor.now.toISOString(), isReading: false });
   if (!row.projectId) await enqueueImageDeletion(trx, row);

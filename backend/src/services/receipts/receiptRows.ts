@@ -8,8 +8,13 @@ import type { Actor } from '../auth/Actor';
 import { flagDuplicates } from './flagDuplicates';
 
 /** Serializes a company's writes of receipt values, so that two simultaneous duplicates see each other. */
-export async function lockCompanyReceipts(trx: Knex.Transaction, companyId: string): Promise<void> {
+export async function lockCompanyReceipts(trx: Knex, companyId: string): Promise<void> {
   await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`receipts ${companyId}`]);
+}
+
+/** Returns `now` for an instant that is omitted, or that comes from a device clock that runs ahead. */
+export function clampDeviceTime(instant: string | undefined, now: Date): string {
+  return instant && instant < now.toISOString() ? instant : now.toISOString();
 }
 
 /** Whichever of the upload and the save arrives first creates the row. The row may be a deleted one. */
@@ -18,7 +23,7 @@ export async function createOrLockReceipt(
   { companyId, userId, company, now }: Actor,
   { id = randomUUID(), capturedAt }: ReceiptCapture,
 ): Promise<ReceiptRow> {
-  const createdAt = capturedAt && capturedAt < now.toISOString() ? capturedAt : now.toISOString();
+  const createdAt = clampDeviceTime(capturedAt, now);
   const purchaseDate = getLocalDate(createdAt, company.timeZone);
   await trx('receipts').insert({ id, companyId, userId, purchaseDate, createdAt }).onConflict().ignore();
 

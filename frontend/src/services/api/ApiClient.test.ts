@@ -92,3 +92,28 @@ it('reads the error of a failed download from its bytes', async () => {
 
   await expect(api.downloadFile('/file')).rejects.toMatchObject({ code: 'not_found' });
 });
+
+describe('an upload', () => {
+  let config;
+  beforeEach(() => {
+    jest.useFakeTimers();
+    request.mockReturnValue(new Promise(() => undefined));
+    void api.uploadForm('/upload', itemSchema, new FormData());
+    [config] = request.mock.lastCall;
+  });
+  afterEach(() => jest.useRealTimers());
+
+  it('is aborted after 15 seconds without progress', () => {
+    jest.advanceTimersByTime(15_000);
+
+    expect(config.signal.aborted).toBe(true);
+  });
+
+  it('continues past 15 seconds while it makes progress', () => {
+    jest.advanceTimersByTime(14_000);
+    config.onUploadProgress({ progress: 0.5 });
+    jest.advanceTimersByTime(14_000);
+
+    expect([config.signal.aborted, config.timeout]).toEqual([false, 0]);
+  });
+});

@@ -1,4 +1,5 @@
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import { debounce } from 'es-toolkit/function';
 import { attempt } from 'es-toolkit/util';
 import type { z } from 'zod';
 import type { DownloadedFile } from '../deviceInterfaces';
@@ -47,22 +48,32 @@ export class ApiClient {
     return this.requestJson({ method: 'patch', url, data }, schema);
   }
 
-  async delete(url: string): Promise<void> {
-    await this.sendRequest({ method: 'delete', url }, ({ status }) => (status === 204 ? status : undefined));
+  async delete(url: string, params?: QueryParams): Promise<void> {
+    await this.sendRequest({ method: 'delete', url, params }, ({ status }) => (status === 204 ? status : undefined));
   }
 
+  /** The timeout restarts with each progress event, so a large file on a slow link still arrives. */
   uploadForm<Result>(
     url: string,
     schema: z.ZodType<Result>,
     form: FormData,
     onProgress?: ProgressListener,
   ): Promise<Result> {
-    // Without this header axios would label the form as URL-encoded on React Native.
-    const headers = { 'Content-Type': 'multipart/form-data' };
-    return this.requestJson(
-      { method: 'post', url, data: form, headers, onUploadProgress: ({ progress = 0 }) => onProgress?.(progress) },
-      schema,
-    );
+    const controller = new AbortController();
+    const restartTimeout = debounce(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const config: AxiosRequestConfig = {
+      method: 'post',
+      url,
+      data: form,
+      timeout: 0,
+      signal: controller.signal,
+      onUploadProgress({ progress = 0 }) {
+        restartTimeout();
+        onProgress?.(progress);
+      },
+    };
+    restartTimeout();
+    return this.requestJson(config, schema).finally(restartTimeout.cancel);
   }
 
   /** The file's name comes from the server. */

@@ -65,8 +65,9 @@ export class ClockCache {
     return this.storedState.remove();
   }
 
-  private updateState(changes: Partial<CacheState>): Promise<void> {
+  /** A failed write must not hold up the queue. The next write stores the whole state again. */
+  private async updateState(changes: Partial<CacheState>): Promise<void> {
     this.store.setState(changes);
-    return this.storedState.save(this.store.getState());
+    await this.storedState.save(this.store.getState()).catch(logFailure);
   }
 }

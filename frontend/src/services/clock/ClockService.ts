@@ -5,6 +5,7 @@ import { clockSnapshotSchema } from '@finish-tally/core/schemas/timeLog';
 import { compact } from 'es-toolkit/array';
 import { Mutex, withTimeout } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
+import { ApiError } from '../api/ApiError';
 import type { LocationResult } from '../deviceInterfaces';
 import type { LocalQueue } from '../LocalQueue';
 import { logFailure } from '../logFailure';
@@ -86,10 +87,12 @@ export class ClockService implements SessionService {
     return this.updateOpenEntry((entry) => ({ ...toQueuedEntry(entry), note }));
   }
 
+  /** Rejects when the office or another phone has ended the entry meanwhile, so that nothing typed is dropped silently. */
   private updateOpenEntry(update: (entry: ClockEntry) => QueuedEntry): Promise<void> {
     return this.runExclusively(async (entries) => {
       const openEntry = findOpenEntry(entries);
-      if (openEntry) await this.queue.enqueue(update(openEntry));
+      if (!openEntry) throw new ApiError(409, 'time_entry_changed', 'No time entry is open');
+      await this.queue.enqueue(update(openEntry));
     });
   }
 
@@ -126,11 +129,17 @@ export class ClockService implements SessionService {
       const ended = entries.find(({ id, clockOut }) => id === endedEntry?.id && clockOut !== null);
       const started = entries.find(({ id }) => id === startedEntry?.id);
       const payloads = compact([
-        ended && { ...toQueuedEntry(ended), outLat: latitude, outLng: longitude, outAccuracyM: accuracyM },
-        started && { ...toQueuedEntry(started), inLat: latitude, inLng: longitude, locAccuracyM: accuracyM },
+        ended && { ...this.getLatestUpload(ended), outLat: latitude, outLng: longitude, outAccuracyM: accuracyM },
+        started && { ...this.getLatestUpload(started), inLat: latitude, inLng: longitude, locAccuracyM: accuracyM },
       ]);
       return this.queue.enqueue(...payloads);
     });
+  }
+
+  /** A waiting upload holds the worker's own clock-out, which `entry` hides when the server has another. */
+  private getLatestUpload(entry: ClockEntry): QueuedEntry {
+    const operation = this.queue.store.getState().operations.find(({ payload }) => payload.id === entry.id);
+    return operation?.payload ?? toQueuedEntry(entry);
   }
 
   /** Each write starts from the entries as the previous write left them. */

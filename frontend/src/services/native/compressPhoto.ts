@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 
 /** Limits the area, not the longer side, so that a long, narrow receipt keeps a legible width. */
 const MAX_PIXEL_COUNT = 1500 * 2000;
-/** 12 s at 300 kbit/s, within the 15 s request timeout. */
+/** 12 s on a weak signal of 300 kbit/s. */
 const TARGET_BYTE_COUNT = 450_000;
 const PREFERRED_QUALITIES = [0.6, 0.4];
 const MINIMUM_QUALITY = 0.2;

@@ -3,7 +3,6 @@ import {
   type Notification,
   type NotificationFilter,
 } from '@finish-tally/core/schemas/notification';
-import { CancelledError } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { getQueryOptions } from '../api/getQueryOptions';
@@ -43,15 +42,8 @@ export class NotificationService implements SessionService {
     // The scheduler reads the other services' stored state, which has loaded only by the first synchronization.
     this.reminderScheduler.start();
     const { api, queryClient } = this.scope;
-    try {
-      const summary = await queryClient.query(
-        getQueryOptions(api, '/notifications/summary', notificationSummarySchema),
-      );
-      await this.deliverNotifications(summary.undelivered);
-    } catch (error) {
-      // The end of the session, or a newer synchronization, cancels the query.
-      if (!(error instanceof CancelledError)) throw error;
-    }
+    const summary = await queryClient.query(getQueryOptions(api, '/notifications/summary', notificationSummarySchema));
+    if (summary) await this.deliverNotifications(summary.undelivered);
   }
 
   stop(): void {

@@ -17,7 +17,7 @@ const getI18n = memoize(createI18n);
 /** Keeps the system's scheduled reminders in step with the clock and the schedule, also offline. */
 export class ReminderScheduler {
   /** While this has a subscriber, each synchronization refetches and stores the schedule, whatever screen is open. */
-  private readonly scheduleObserver: QueryObserver<Schedule>;
+  private readonly scheduleObserver: QueryObserver<Schedule, Error, Schedule | undefined>;
   private subscriptions?: Unsubscribe[];
   private scheduledReminders?: ScheduledNotification[];
 
@@ -25,7 +25,7 @@ export class ReminderScheduler {
     private readonly scope: SessionScope,
     private readonly clock: ClockService,
   ) {
-    this.scheduleObserver = new QueryObserver<Schedule>(scope.queryClient, {
+    this.scheduleObserver = new QueryObserver<Schedule, Error, Schedule | undefined>(scope.queryClient, {
       ...getQueryOptions(scope.api, '/schedule', scheduleSchema),
       notifyOnChangeProps: ['data', 'error'],
     });

@@ -9,13 +9,16 @@ import type { Unsubscribe } from '../deviceInterfaces';
 import { getRetryDelayMs } from '../LocalQueue';
 import type { PushService } from './PushService';
 
+type PushSocket = Pick<WebSocket, 'close'> & Record<'onopen' | 'onmessage' | 'onerror' | 'onclose', unknown>;
+type PushSocketClass = new (url: string, protocols: string[]) => PushSocket;
+
 /** Receives pushes over a WebSocket to the Finish Tally server, and reconnects with backoff. */
-export function createSocketPushService(serverUrl: string, SocketClass: typeof WebSocket): PushService {
+export function createSocketPushService(serverUrl: string, SocketClass: PushSocketClass): PushService {
   const handlers = new Set<(message: PushMessage) => void>();
   const emitMessage = (message: PushMessage): void => handlers.forEach((handler) => handler(message));
 
   function keepConnected(token: string | null): Unsubscribe {
-    let socket: WebSocket;
+    let socket: PushSocket;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let failureCount = 0;
 
@@ -26,7 +29,7 @@ export function createSocketPushService(serverUrl: string, SocketClass: typeof W
         // Anything may have changed while the socket was closed.
         emitMessage({ type: 'changed' });
       };
-      socket.onmessage = ({ data }) => {
+      socket.onmessage = ({ data }: { data: unknown }) => {
         // A newer server may send message types that this app does not know.
         const { data: message } = pushMessageSchema.safeParse(JSON.parse(String(data)));
         if (message) emitMessage(message);

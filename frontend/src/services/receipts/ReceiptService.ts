@@ -61,7 +61,8 @@ export class ReceiptService implements SessionService {
   async saveReceipt(id: string, details: ReceiptDetails): Promise<void> {
     const { photoFileName, error, ...receipt } = this.getLocalReceipt(id);
     const isPhotoRefused = isPhotoError(error);
-    await this.enqueueReceipts({ ...receipt, details, photoFileName: isPhotoRefused ? null : photoFileName });
+    const savedAt = toIsoString(this.scope.getNowMs());
+    await this.enqueueReceipts({ ...receipt, details, savedAt, photoFileName: isPhotoRefused ? null : photoFileName });
     if (isPhotoRefused && photoFileName) await this.scope.photos.deletePhoto(photoFileName);
   }
 

@@ -10,6 +10,7 @@ export const queuedReceiptSchema = z.object({
   photoFileName: z.string().nullable(),
   /** Null until the user saves the receipt. */
   details: receiptDetailsSchema.nullable(),
+  savedAt: z.string().optional(),
   isDiscarded: z.boolean(),
 });
 export type QueuedReceipt = z.infer<typeof queuedReceiptSchema>;

@@ -11,9 +11,15 @@ function ignoreRejection(error: unknown): null {
 }
 
 async function sendDetails({ api }: SessionScope, payload: QueuedReceipt): Promise<Receipt | null> {
-  const { id, capturedAt, details, photoFileName } = payload;
+  const { id, capturedAt, savedAt, details, photoFileName } = payload;
   if (!details) return null;
-  return api.post('/receipts', receiptSchema, { ...details, id, capturedAt, hasPhoto: photoFileName !== null });
+  return api.post('/receipts', receiptSchema, {
+    ...details,
+    id,
+    capturedAt,
+    savedAt,
+    hasPhoto: photoFileName !== null,
+  });
 }
 
 async function uploadPhoto(
@@ -62,8 +68,8 @@ export async function sendReceipt(
   const { api, photos, queryClient } = scope;
   const path = `/receipts/${payload.id}`;
   if (payload.isDiscarded) {
-    // The server may never have seen the receipt. One that it refuses to delete reappears in the list.
-    await api.delete(path).catch(ignoreRejection);
+    // A receipt that the server refuses to delete reappears in the list.
+    await api.delete(path, { capturedAt: payload.capturedAt }).catch(ignoreRejection);
   } else {
     const receipt = await sendDetailsAndPhoto(scope, payload, onProgress);
     if (receipt) queryClient.setQueryData(getQueryOptions(api, path, receiptSchema).queryKey, receipt);

@@ -1,8 +1,9 @@
 import { DAY_MS } from '@finish-tally/core/calendar';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
@@ -18,6 +19,8 @@ export const MAX_STORED_CACHE_LENGTH = 500_000;
 
 export interface QueryCache extends SessionService {
   queryClient: QueryClient;
+  /** Writes now. Other writes are throttled to one a second. */
+  saveState: () => Promise<void>;
   removeStoredState: () => Promise<void>;
 }
 
@@ -35,7 +38,7 @@ export function serializeWithinLimit(client: PersistedClient): string {
 
 /** The responses that one user has fetched, kept across restarts for offline reading. */
 export function createQueryCache(storage: KeyValueStorage, userId: string): QueryCache {
-  const key = `queries:${userId}`;
+  const persisterOptions = { storage, key: `queries:${userId}`, serialize: serializeWithinLimit };
   const queryClient = new QueryClient({
     defaultOptions: {
       // The device's connectivity can be wrong, so a request is always tried, and `synchronize` repeats it.
@@ -46,7 +49,9 @@ export function createQueryCache(storage: KeyValueStorage, userId: string): Quer
   const persistence = {
     queryClient,
     buster: String(STORAGE_FORMAT_VERSION),
-    persister: createAsyncStoragePersister({ storage, key, serialize: serializeWithinLimit }),
+    persister: createAsyncStoragePersister(persisterOptions),
+    // By default a query whose refetch failed is dropped, and that is the one needed offline.
+    dehydrateOptions: { shouldDehydrateQuery: (query: Query) => query.state.data !== undefined },
   };
   let stopPersisting: Unsubscribe | undefined;
 
@@ -54,17 +59,16 @@ export function createQueryCache(storage: KeyValueStorage, userId: string): Quer
     queryClient,
     async start() {
       await persistQueryClientRestore({ ...persistence, maxAge: MAX_AGE_MS }).catch(logFailure);
-      // By default a query whose refetch failed is dropped, and that is the one needed offline.
-      stopPersisting = persistQueryClientSubscribe({
-        ...persistence,
-        dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
-      });
+      stopPersisting = persistQueryClientSubscribe(persistence);
     },
     synchronize: () => queryClient.invalidateQueries(),
     stop() {
       stopPersisting?.();
       queryClient.clear();
     },
-    removeStoredState: () => storage.removeItem(key),
+    saveState: () =>
+      persistQueryClientSave({ ...persistence, persister: createAsyncStoragePersister(persisterOptions) }),
+    // The persister also drops a throttled write, which would store the cache again.
+    removeStoredState: async () => persistence.persister.removeClient(),
   };
 }

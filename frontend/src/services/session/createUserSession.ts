@@ -21,6 +21,7 @@ export interface UserSession extends SessionService {
   clock: ClockService;
   receipts: ReceiptService;
   notifications: NotificationService;
+  saveQueryCache: () => Promise<void>;
   /** Removes what the server can send again. The queues stay for the user's next session. */
   removeCaches: () => Promise<void>;
 }
@@ -104,6 +105,7 @@ export function createUserSession(
       stopWatching?.();
       sessionServices.forEach((service) => service.stop());
     },
+    saveQueryCache: queryCache.saveState,
     async removeCaches() {
       await Promise.all([queryCache.removeStoredState(), clock.cache.removeStoredState()]);
     },

@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import type { AppServices } from '../AppServices';
 import type { Unsubscribe } from '../deviceInterfaces';
 
@@ -13,11 +12,12 @@ interface SyncTriggerOptions {
 
 /** Synchronizes now, and then on each push, reconnection and return to the foreground. */
 export function watchSyncTriggers(
-  { push, network }: AppServices,
+  { push, network, subscribeToForeground }: AppServices,
   { token, synchronize, onConnectivityChange }: SyncTriggerOptions,
 ): Unsubscribe {
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
   let unregisterPush: Unsubscribe | undefined;
+  let hasNetworkState = false;
 
   function scheduleSynchronization(): void {
     batchTimer ??= setTimeout(() => {
@@ -30,22 +30,22 @@ export function watchSyncTriggers(
   function restartPush(): void {
     unregisterPush?.();
     unregisterPush = push.register(token);
-    scheduleSynchronization();
+    // The first network state is no change, and the first synchronization is still running.
+    if (hasNetworkState) scheduleSynchronization();
   }
 
   void synchronize();
   const unsubscribeFromPush = push.onReceive(scheduleSynchronization);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') restartPush();
-  });
+  const unsubscribeFromForeground = subscribeToForeground(restartPush);
   const unsubscribeFromNetwork = network.subscribe((isConnected) => {
     onConnectivityChange(isConnected);
     if (isConnected) restartPush();
+    hasNetworkState = true;
   });
 
   return () => {
     unsubscribeFromNetwork();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
     unsubscribeFromPush();
     unregisterPush?.();
     clearTimeout(batchTimer);
