@@ -27,8 +27,13 @@ export function ProposalPartyFields({ form, isSent }: ProposalPartyFieldsProps):
   const project = useApiQuery(`/projects/${projectId}`, projectSchema, { enabled: projectId !== '' }).data;
   const projectClientId = project?.clientId;
 
+  // The project's client fills a blank field, and is removed again when the project changes.
   useEffect(() => {
-    if (projectClientId && !getValues('clientId')) setValue('clientId', projectClientId);
+    if (!projectClientId || getValues('clientId')) return;
+    setValue('clientId', projectClientId);
+    return () => {
+      if (getValues('clientId') === projectClientId) setValue('clientId', null);
+    };
   }, [projectClientId, getValues, setValue]);
 
   return (
