@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { getToday } from '@finish-tally/backend/services/auth/Actor';
 import { renderReceiptImages, storeReceiptImages } from '@finish-tally/backend/services/receipts/receiptImages';
@@ -50,7 +51,7 @@ async function seedReceipt(
   const actor = backdateActor(actors[userName], daysAgo);
   const { vendor, items } = PURCHASES[purchaseName];
   const itemLines: PrintedLine[] = Object.entries(items);
-  const subtotalCents = itemLines.reduce((sum, [, priceCents]) => sum + priceCents, 0);
+  const subtotalCents = sum(Object.values(items));
   const taxCents = applyPercentage(subtotalCents, SALES_TAX_PCT);
   const totalCents = subtotalCents + taxCents;
   const lines: PrintedLine[] = [...itemLines, ['SUBTOTAL', subtotalCents], ['TAX', taxCents], ['TOTAL', totalCents]];

@@ -29,7 +29,7 @@ interface AppRootProps {
   onAppearanceChange?: (appearance: Appearance) => void;
 }
 
-/** Provides the theme and language, and shows what the authentication state calls for. */
+/** Provides the theme and language, and selects the navigator by the authentication state. */
 export function AppRoot({ routes, onAppearanceChange }: AppRootProps): ReactElement | null {
   const services = useServices();
   const authState = useStore(services.auth.store);

@@ -9,7 +9,7 @@ import { getLanguage } from '../locales/createI18n';
 
 const codedErrorSchema = z.object({ code: z.string(), details: errorDetailsSchema });
 
-/** Returns the function that words an error for the user: the text at `errors.<code>`, filled from its details. */
+/** Returns the function that localizes an error: the text at `errors.<code>`, filled from its details. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t, i18n } = useTranslation();
   // The sign-in screens have no session, and none of their errors carries a time.

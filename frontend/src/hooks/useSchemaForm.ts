@@ -30,7 +30,7 @@ function getLimitMessage(issue: LimitIssue, t: TFunction): string {
 }
 
 /** Returns the localized message of a zod issue. A number field holds NaN while its text is not a number. */
-export function getIssueMessage(issue: z.core.$ZodIssue, t: TFunction): string {
+function getIssueMessage(issue: z.core.$ZodIssue, t: TFunction): string {
   const ruleCode: unknown = issue.code === 'custom' && issue.params?.code;
   if (typeof ruleCode === 'string') return t(`errors.${ruleCode}`, { defaultValue: t('validation.invalid') });
   if ((issue.input ?? '') === '') return t('validation.required');

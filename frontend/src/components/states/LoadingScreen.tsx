@@ -4,7 +4,7 @@ import { Screen } from '../layouts/Screen';
 import { ScrollContent } from '../layouts/ScrollContent';
 import { QueryPlaceholder } from './QueryContent';
 
-/** Stands in for a detail or edit screen until its entity has loaded. */
+/** The placeholder of a detail or edit screen until its entity has loaded. */
 export function LoadingScreen({ title, query }: { title: string; query: QueryState<unknown> }): ReactElement {
   return (
     <Screen title={title} isNarrow>

@@ -7,7 +7,7 @@ import { Column, Row } from '../layouts/Stack';
 
 const CARD_OPACITIES = [1, 0.8, 0.6, 0.4];
 
-/** Stands in for a column of cards while it loads. */
+/** The placeholder of a column of cards while it loads. */
 export function Skeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

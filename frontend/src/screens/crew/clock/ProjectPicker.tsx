@@ -19,14 +19,15 @@ interface ProjectPickerProps {
 export function ProjectPicker({ suggestions, selected, onSelect }: ProjectPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const likeliest = suggestions.slice(0, VISIBLE_PROJECT_COUNT);
-  // Rows keep their order under the thumb; only a project from the sheet joins them, at the top.
-  const visible = selected && !likeliest.includes(selected) ? [selected, ...likeliest] : likeliest;
+  const topSuggestions = suggestions.slice(0, VISIBLE_PROJECT_COUNT);
+  // Selecting a row never reorders the list. A project chosen in the sheet is prepended.
+  const visibleSuggestions =
+    selected && !topSuggestions.includes(selected) ? [selected, ...topSuggestions] : topSuggestions;
 
   return (
     <Column gap={8}>
       <Column gap={8} role="radiogroup" aria-label={t('common.project')}>
-        {visible.map((suggestion) => (
+        {visibleSuggestions.map((suggestion) => (
           <SuggestionCard
             key={suggestion.projectId}
             suggestion={suggestion}

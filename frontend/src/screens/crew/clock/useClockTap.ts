@@ -7,7 +7,7 @@ import { ApiError } from '../../../services/api/ApiError';
 import type { ClockService } from '../../../services/clock/ClockService';
 import type { TapResult } from '../../../services/clock/clockTaps';
 
-/** Returns the function that records a tap and tells the worker how it went. */
+/** Returns the function that records a tap and reports its result to the user. */
 export function useClockTap(): (recordTap: (clock: ClockService) => Promise<TapResult>) => void {
   const { t } = useTranslation();
   const { haptics } = useServices();

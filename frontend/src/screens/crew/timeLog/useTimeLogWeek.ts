@@ -1,11 +1,11 @@
-import { MINUTE_MS, toEpochMs, type LocalDate } from '@finish-tally/core/calendar';
+import { toEpochMs, type LocalDate } from '@finish-tally/core/calendar';
 import type { CompanyWeek } from '@finish-tally/core/pricing/companyWeek';
 import { getEntryPrice, sumLaborCosts, type LaborTotals } from '@finish-tally/core/pricing/laborTotals';
 import { getPaidInterval } from '@finish-tally/core/pricing/workSegments';
 import { timeLogSchema, type TimeLog } from '@finish-tally/core/schemas/timeLog';
 import type { PricedEntry } from '../../../components/lists/EntryFlags';
 import { useSession } from '../../../contexts/SessionContext';
-import { useApiQuery, type QueryState } from '../../../hooks/useApiQuery';
+import { LIVE_REFETCH_INTERVAL_MS, useApiQuery, type QueryState } from '../../../hooks/useApiQuery';
 import { useLocalClock } from '../../../hooks/useLocalClock';
 import { useNowMs } from '../../../hooks/useTime';
 import { priceTimeLog } from '../../../hooks/useWeekCosts';
@@ -15,7 +15,7 @@ export interface TimeLogDay {
   entries: PricedEntry[];
 }
 
-export interface TimeLogWeek {
+interface TimeLogWeek {
   totals: LaborTotals;
   /** Newest first. */
   items: TimeLogDay[];
@@ -42,7 +42,7 @@ function summarizeWeek(timeLog: TimeLog, week: CompanyWeek, timeZone: string, no
 /** The user's own recent weeks come from the phone, with unsent taps; any other week comes from the server. */
 export function useTimeLogWeek(userId: string, week: CompanyWeek): QueryState<TimeLogWeek> {
   const { user, company } = useSession();
-  const nowMs = useNowMs(MINUTE_MS / 4);
+  const nowMs = useNowMs(LIVE_REFETCH_INTERVAL_MS);
   const localClock = useLocalClock();
   const isLocal = userId === user.id && localClock.data !== undefined && week.from >= localClock.data.from;
   const serverQuery = useApiQuery(`/users/${userId}/time-log`, timeLogSchema, {

@@ -56,7 +56,12 @@ export function InviteCard({ user }: { user: User }): ReactElement | null {
         </AppText>
       </Column>
       {!isExpired && (
-        <Button label={t('crew.shareInvite')} icon="share-variant" onPress={() => share.run(inviteCode)} />
+        <Button
+          label={t('crew.shareInvite')}
+          icon="share-variant"
+          isLoading={share.isPending}
+          onPress={() => share.run(inviteCode)}
+        />
       )}
       <Button
         variant={isExpired ? 'primary' : 'text'}

@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../contexts/SessionContext';
 
-/** Returns the function that words what a rate change does to logged time. It resolves to null when no price changes. */
+/** Returns the function that describes a rate change's effect on logged time, or null when no price changes. */
 export function useRateImpactText(userId: string): (change: PayRateChange) => Promise<string | null> {
   const { t } = useTranslation();
   const { api } = useSession();

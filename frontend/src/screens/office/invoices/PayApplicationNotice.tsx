@@ -20,7 +20,7 @@ export function PayApplicationNotice({ projectId }: { projectId: string }): Reac
 
   const action = hasScreens
     ? { label: t('billing.nextApplication'), onPress: () => openPath(path) }
-    : { label: t('billing.shareDashboardLink'), onPress: shareLink.run };
+    : { label: t('billing.shareDashboardLink'), isLoading: shareLink.isPending, onPress: shareLink.run };
   return (
     <Notice
       tone="info"

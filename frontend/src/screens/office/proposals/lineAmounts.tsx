@@ -10,7 +10,7 @@ import { DetailRow } from '../../../components/lists/DetailRow';
 
 export type ProposalControl = Control<ProposalFields, unknown>;
 
-/** Gives a dash while a quantity is blank or a field's text is not a number. */
+/** Returns a dash while a quantity is blank or a field's text is not a number. */
 function formatTotal(lines: ProposalLine[]): string {
   const isComplete = lines.every((line) => Number.isFinite(line.quantity) && Number.isFinite(line.unitPriceCents));
   return isComplete ? formatMoney(calculateProposalTotalCents(lines)) : '—';

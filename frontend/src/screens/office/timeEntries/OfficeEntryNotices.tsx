@@ -16,7 +16,7 @@ export function OfficeEntryNotices({ entry }: { entry: TimeEntry }): ReactElemen
   const { api, isReadOnly: disabled } = useSession();
   const navigation = useAppNavigation();
   const isOverdue = useTimeValue((nowMs) => exceedsShiftLimit(entry.clockIn, nowMs), MINUTE_MS);
-  const confirmation = useAction(() => api.patch(`/time-entries/${entry.id}`, timeEntrySchema, {}), {
+  const confirmEntry = useAction(() => api.patch(`/time-entries/${entry.id}`, timeEntrySchema, {}), {
     successMessage: t('timeEntry.wasConfirmed'),
   });
 
@@ -28,8 +28,8 @@ export function OfficeEntryNotices({ entry }: { entry: TimeEntry }): ReactElemen
   const confirmCommand: Command = {
     label: t('timeEntry.confirm'),
     disabled,
-    isLoading: confirmation.isPending,
-    onPress: confirmation.run,
+    isLoading: confirmEntry.isPending,
+    onPress: confirmEntry.run,
   };
   const rateCommand: Command = {
     label: t('payRates.add'),

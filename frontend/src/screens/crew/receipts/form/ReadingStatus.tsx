@@ -7,7 +7,7 @@ import { ChoiceChips } from '../../../../components/lists/ChoiceChips';
 import type { ReceiptForm } from './ReceiptFieldsCard';
 import { StatusLine } from './StatusLine';
 
-/** Says how far the amount in the form can be trusted, and offers the likely amounts after an uncertain reading. */
+/** Shows the reading's status and, unless `isReadingVerified`, offers `candidateAmountsCents` as choices. */
 export function ReadingStatus({ form, receipt }: { form: ReceiptForm; receipt: Receipt }): ReactElement | null {
   const { t } = useTranslation();
   const amountCents = useWatch({ control: form.control, name: 'amountCents' });

@@ -19,7 +19,12 @@ export function ReviewNotice({ invoice }: { invoice: Invoice }): ReactElement {
   const markReviewed = useAction(() => api.post(`${path}/review`, invoiceSchema));
 
   const isDraft = invoice.status === 'draft';
-  const keepAction = { label: t('invoices.keepAsIs'), disabled, onPress: markReviewed.run };
+  const keepAction = {
+    label: t('invoices.keepAsIs'),
+    disabled,
+    isLoading: markReviewed.isPending,
+    onPress: markReviewed.run,
+  };
   const updateAction = { label: t('invoices.updateDraft'), disabled, onPress: () => openPath(`${path}/edit`) };
   const changedItems = invoice.billedItems.filter((item) => item.isChanged);
   return (
