@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { test } from '../support/browserTest';
+import { listAxeViolations } from '../support/listAxeViolations';
 import { createContractor, createProposal, createSentProposal } from '../support/proposalFixtures';
 import { uploadLogo } from '../support/uploadLogo';
 
@@ -41,7 +42,7 @@ test('the client page weighs under 100 KB with its fonts and a logo', async ({ s
   expect(Buffer.concat(bodies).length).toBeLessThan(100_000);
 });
 
-test('the client page fits 320 px and passes axe-core in both color schemes', async ({ server, page }) => {
+test('the client page fits 320 px with a long word and a large amount', async ({ server, page }) => {
   const lines = [{ description: 'W'.repeat(80), quantity: 1.5, unitPriceCents: 123_456_789 }];
   const { publicToken } = await createSentProposal(await createContractor(server), { lines, clientId: null });
   await page.setViewportSize({ width: 320, height: 640 });
@@ -49,10 +50,15 @@ test('the client page fits 320 px and passes axe-core in both color schemes', as
   await page.goto(`${server.url}/p/${publicToken}`);
 
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({ colorScheme });
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-  }
+});
+
+test('the client page passes axe-core', async ({ server, page }) => {
+  const { publicToken } = await createSentProposal(await createContractor(server), { clientId: null });
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await page.goto(`${server.url}/p/${publicToken}`);
+
+  expect(await listAxeViolations(page)).toEqual([]);
 });
 
 test('sending from the web dashboard copies the public link', async ({ server, page, context, openDashboard }) => {

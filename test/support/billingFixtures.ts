@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { createOwner, createProject, type TestUser } from './fixtures';
-
-type ProjectContext = { owner: TestUser; project: { id: string } };
+import { createOwner, createProject, type ProjectContext } from './fixtures';
+import { addReceipt } from './receiptFixtures';
 
 /** A new company's project with a $10,000 contract. */
 export async function createContract(server: { url: string }, fields = {}) {
@@ -23,13 +21,7 @@ export async function createSentInvoice(context: ProjectContext, fields: object)
 }
 
 export function addMaterialCost({ owner, project }: ProjectContext, amountCents: number | null, fields = {}) {
-  return owner.post('/receipts', {
-    id: randomUUID(),
-    projectId: project.id,
-    amountCents,
-    vendor: 'Paint Depot',
-    ...fields,
-  });
+  return addReceipt({ worker: owner, project }, { amountCents, vendor: 'Paint Depot', ...fields });
 }
 
 /** Resolves to the row ids. */

@@ -66,6 +66,8 @@ export async function createCompany(
 }
 export type TestCompany = Awaited<ReturnType<typeof createCompany>>;
 
+export type ProjectContext = Pick<TestCompany, 'owner' | 'project'>;
+
 /** Adds a closed entry as the office. `end` is a time on the start's date, or a date and time. */
 export function addEntry({ owner, worker, project }: TestCompany, start: string, end: string) {
   const clockOut = toInstant(end.includes(' ') ? end : `${start.slice(0, 10)} ${end}`);

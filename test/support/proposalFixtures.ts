@@ -1,7 +1,6 @@
 import { createTestClient } from './createTestClient';
-import { createOwner, createProject, generateEmail, type TestUser } from './fixtures';
+import { createOwner, createProject, generateEmail, type ProjectContext } from './fixtures';
 
-type ProjectContext = { owner: TestUser; project: { id: string } };
 type SentDocument = { publicToken: string };
 
 /** An owner, the client "Harper family", and their project with a typed contract of $10,000. */
