@@ -6,9 +6,14 @@ import { renderNotificationMail } from '../services/notifications/renderNotifica
 
 export function createNotificationTasks({ database, pushSender, mailer, settings, getNow }: Dependencies): TaskList {
   return {
-    async pushNotification(payload) {
-      const row = await database('notifications').where(idParamsSchema.parse(payload)).first();
-      if (row) await pushSender.sendPush({ companyId: row.companyId, userId: row.userId }, toNotification(row));
+    async pushNotifications(payload) {
+      const ids = idParamsSchema
+        .array()
+        .parse(payload)
+        .map(({ id }) => id);
+      for (const row of await database('notifications').whereIn('id', ids).orderBy('sequence')) {
+        await pushSender.sendPush({ companyId: row.companyId, userId: row.userId }, toNotification(row));
+      }
     },
 
     async mailNotification(payload) {

@@ -4,7 +4,7 @@ import type { Language } from '@finish-tally/core/formatting';
 import type { NotificationType } from '@finish-tally/core/schemas/notification';
 import { truncate } from 'es-toolkit/compat';
 import type { Knex } from 'knex';
-import { enqueueJobs } from '../../jobs/enqueueJob';
+import { enqueueBatchJob, enqueueJobs } from '../../jobs/enqueueJob';
 
 export interface NotificationContent {
   type: NotificationType;
@@ -52,7 +52,8 @@ export async function notifyUsers(
   await trx('notifications').insert(rows);
 
   const payloads = rows.map(({ id }) => ({ id }));
-  await enqueueJobs(trx, 'pushNotification', payloads);
+  // Separate jobs run concurrently, and could push "signed" before "opened".
+  await enqueueBatchJob(trx, 'pushNotifications', payloads);
   await enqueueJobs(trx, 'mailNotification', payloads, DELIVERY_TIMEOUT_MS);
 }
 
