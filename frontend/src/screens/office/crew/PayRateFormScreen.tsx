@@ -6,8 +6,10 @@ import {
   type PayRate,
   type PayRateInput,
 } from '@finish-tally/core/schemas/payRate';
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { Fieldset } from '../../../components/forms/Fieldset';
@@ -45,6 +47,8 @@ function PayRateForm({ title, userId, initialValues, removedRateId, saveRate }: 
   const fetchImpactText = useRateImpactText(userId);
   const form = useEditForm(payRateFormSchema, initialValues);
   const { control } = form;
+  // The confirmation follows a request, and iOS cannot present it if the date picker was opened meanwhile.
+  const isSubmitting = useIsMutating() > 0;
 
   async function confirmAndSave(addedRate: PayRateInput): Promise<PayRate | null> {
     const message = await fetchImpactText({ removedRateId, addedRate });
@@ -68,13 +72,15 @@ function PayRateForm({ title, userId, initialValues, removedRateId, saveRate }: 
           label={t('payRates.billRate')}
           hint={t('payRates.billRateHint')}
         />
-        <DateTimeField
-          control={control}
-          name="effectiveFrom"
-          mode="date"
-          label={t('payRates.startsOn')}
-          hint={t('payRates.startsOnHint')}
-        />
+        <View pointerEvents={isSubmitting ? 'none' : 'auto'}>
+          <DateTimeField
+            control={control}
+            name="effectiveFrom"
+            mode="date"
+            label={t('payRates.startsOn')}
+            hint={t('payRates.startsOnHint')}
+          />
+        </View>
       </Fieldset>
     </FormScreen>
   );
