@@ -121,6 +121,13 @@ describe('job costs', () => {
     expect((await getCsvRows('job-costs'))[0].slice(2, 4)).toEqual(['8.00', 'Rate needed']);
   });
 
+  it('leaves the margin blank for a project without a contract', async () => {
+    company = await createCompany(server);
+    await addWorkDays(company, '2027-01-04', [8]);
+
+    expect((await getCsvRows('job-costs'))[0].slice(-3)).toEqual(['160.00', '', '']);
+  });
+
   it('adds a column for the labor burden when the company has one', async () => {
     await server.dependencies
       .database('companies')

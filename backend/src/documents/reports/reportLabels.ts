@@ -25,7 +25,7 @@ const english = {
   costToDate: 'Cost to date',
   margin: 'Margin to date',
   marginPct: 'Margin %',
-  vendor: 'Vendor',
+  vendor: 'Store',
   reimbursement: 'Reimbursement',
   owed: 'Owed',
   repaid: 'Repaid',

@@ -30,6 +30,11 @@ export async function createClient(database: Knex, { companyId }: Actor, input: 
   return getClient(database, companyId, id);
 }
 
+/** Gives a client without an email the address that a document was sent to, so that it is typed only once. */
+export async function fillMissingClientEmail(database: Knex, clientId: string, email: string): Promise<void> {
+  await database('clients').where({ id: clientId, email: null }).update({ email });
+}
+
 export async function updateClient(
   database: Knex,
   { companyId }: Actor,

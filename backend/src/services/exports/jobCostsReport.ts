@@ -59,7 +59,7 @@ export async function buildJobCostsReport(database: Knex, actor: Actor, query: R
         periodCost.totalCostCents,
         project.contractValueCents,
         project.totalCostCents,
-        project.marginCents,
+        project.contractValueCents === 0 ? null : project.marginCents,
         project.marginPct,
       ];
     }),

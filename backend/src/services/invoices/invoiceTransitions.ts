@@ -4,6 +4,7 @@ import { ConflictError } from '../../errors';
 import type { InvoiceRow } from '../../models/invoice';
 import type { ProjectRow } from '../../models/project';
 import type { Actor } from '../auth/Actor';
+import { fillMissingClientEmail } from '../clients/clients';
 import { cancelDocumentMail, enqueueDocumentMail } from '../mail/mailDeliveries';
 import { withdrawInvoice } from './invoiceDrafts';
 import { getInvoice } from './invoiceQueries';
@@ -37,6 +38,7 @@ export async function sendInvoice(trx: Knex.Transaction, actor: Actor, id: strin
   if (email) {
     const delivery = { companyId, documentId: id, path: `/invoices/${id}`, recipient: email };
     await enqueueDocumentMail(trx, 'sendInvoiceMail', delivery, now);
+    if (project.clientId) await fillMissingClientEmail(trx, project.clientId, email);
   }
   return getInvoice(trx, actor, id);
 }

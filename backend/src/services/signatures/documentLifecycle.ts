@@ -3,9 +3,10 @@ import type { Knex } from 'knex';
 import { ConflictError } from '../../errors';
 import { generateToken } from '../auth/tokens';
 import { cancelDocumentMail } from '../mail/mailDeliveries';
+import { fillMissingClientEmail } from '../clients/clients';
 import { assertNoContractConflict } from './contractRules';
 import { isExpired } from './documentViews';
-import { isAwaitingSignature, queryDocumentRow, type SignableDocument } from './signableDocuments';
+import { getParties, isAwaitingSignature, queryDocumentRow, type SignableDocument } from './signableDocuments';
 import { enqueueSignatureMail } from './signatureMail';
 import { buildSnapshot } from './snapshots';
 
@@ -45,7 +46,11 @@ export async function sendDocument(
       declineMessage: null,
     });
   }
-  if (email) await enqueueSignatureMail(trx, 'sendSignatureRequest', document, email, now);
+  if (email) {
+    await enqueueSignatureMail(trx, 'sendSignatureRequest', document, email, now);
+    const { client } = await getParties(trx, document);
+    if (client) await fillMissingClientEmail(trx, client.id, email);
+  }
 }
 
 export async function withdrawDocument(trx: Knex.Transaction, document: SignableDocument, now: Date): Promise<void> {
