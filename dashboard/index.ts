@@ -16,6 +16,12 @@ function updateDocument({ language, isDark }: Appearance): void {
   document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
 }
 
+function guardPageUnload(): () => void {
+  const requestPrompt = (event: BeforeUnloadEvent): void => event.preventDefault();
+  window.addEventListener('beforeunload', requestPrompt);
+  return () => window.removeEventListener('beforeunload', requestPrompt);
+}
+
 // The content security policy forbids `new Function`, with which zod compiles schemas.
 z.config({ jitless: true });
 
@@ -24,5 +30,6 @@ const app = createApp(services, {
   basePath: '/app',
   extraRoutes: [payrollRoutes, payApplicationRoutes],
   onAppearanceChange: updateDocument,
+  guardPageUnload,
 });
 registerRootComponent(app.Root);

@@ -1,13 +1,13 @@
 import type { ComponentType } from 'react';
 import { AppRoot, type Appearance } from './AppRoot';
-import { AppContext } from './contexts/AppContext';
+import { AppContext, type AppContextValue } from './contexts/AppContext';
 import { APP_ROUTES } from './navigation/appRoutes';
 import type { FeatureRoutes } from './navigation/routeTypes';
 import type { AppServices } from './services/AppServices';
 import { PreferencesService } from './services/PreferencesService';
 import { AuthService } from './services/session/AuthService';
 
-export interface AppOptions {
+export interface AppOptions extends Pick<AppContextValue, 'guardPageUnload'> {
   /** Screens that only this entry point has. */
   extraRoutes?: FeatureRoutes[];
   /** The URL prefix of every screen. */
@@ -24,10 +24,10 @@ export interface App {
 }
 
 export function createApp(services: AppServices, options: AppOptions = {}): App {
-  const { extraRoutes = [], basePath = '', onAppearanceChange } = options;
+  const { extraRoutes = [], basePath = '', onAppearanceChange, guardPageUnload } = options;
   const auth = new AuthService(services);
   const preferences = new PreferencesService(services);
-  const context = { ...services, auth, preferences, basePath };
+  const context = { ...services, auth, preferences, basePath, guardPageUnload };
   const routes = [...APP_ROUTES, ...extraRoutes];
   const startup = preferences.loadPreferences().then(() => auth.restoreSession());
 

@@ -28,6 +28,40 @@ test.describe('leaving a changed form by the drawer', () => {
   });
 });
 
+test('reloading a changed form asks first', async ({ page, openDashboard }) => {
+  await openDashboard(company.owner, '/projects/new');
+  await page.getByRole('textbox', { name: 'Project name' }).pressSequentially('Elm');
+  const dialogTypes = [];
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+
+  await page.reload();
+
+  expect(dialogTypes).toEqual(['beforeunload']);
+});
+
+test('Back returns to the item that was left by the drawer', async ({ page, openDashboard }) => {
+  await openDashboard(company.owner, '/projects');
+  await page.getByRole('button', { name: /Maple St. repaint/ }).click();
+  await page.getByRole('navigation').getByRole('button', { name: 'Crew' }).click();
+  await page.waitForURL(/\/app\/crew$/);
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Maple St. repaint' })).toBeVisible();
+});
+
+test('the drawer marks the section that was opened from an item', async ({ page, openDashboard }) => {
+  await openDashboard(company.owner, `/projects/${company.project.id}`);
+  const crewItem = page.getByRole('navigation').getByRole('button', { name: 'Crew' });
+
+  await crewItem.click();
+
+  await expect(crewItem).toHaveAttribute('aria-current', 'page');
+});
+
 test('Enter in a field submits the form', async ({ page, openDashboard }) => {
   await openDashboard(company.owner, '/projects/new');
 

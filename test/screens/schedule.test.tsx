@@ -114,6 +114,16 @@ describe("a worker's phone", () => {
     expect(await screen.findByText('Gate code 4412')).toBeOnTheScreen();
   });
 
+  it('opens another entity without the typed text of the one that is open', async () => {
+    const otherProject = await createProject(company.owner, { name: 'Oakview Dental' });
+    const phone = await launchAs(company.owner, `/projects/${company.project.id}/edit`);
+    await fillField('Project name', 'Unsaved name');
+
+    await act(async () => phone.tapNotification(`/projects/${otherProject.id}/edit`));
+
+    expect(await screen.findByDisplayValue('Oakview Dental')).toBeOnTheScreen();
+  });
+
   it('opens the notification list for an unknown path', async () => {
     const phone = await launchAs(company.worker);
 

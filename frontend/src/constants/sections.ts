@@ -23,6 +23,10 @@ export const SECTION_ICONS = {
 } as const satisfies Record<string, IconName>;
 export type SectionName = keyof typeof SECTION_ICONS;
 
+export function isSectionName(routeName: string): routeName is SectionName {
+  return routeName in SECTION_ICONS;
+}
+
 interface MenuGroup {
   title?: 'payroll' | 'billing' | 'you';
   sections: SectionName[];

@@ -8,6 +8,8 @@ export interface AppContextValue extends AppServices {
   preferences: PreferencesService;
   /** The prefix of every screen's URL: `/app` on the web dashboard, otherwise empty. */
   basePath: string;
+  /** Makes a browser ask before it reloads or closes the page, until the returned function is called. */
+  guardPageUnload?: () => () => void;
 }
 
 export const AppContext = createContext<AppContextValue | null>(null);

@@ -11,7 +11,7 @@ import {
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { isEqual } from 'es-toolkit/predicate';
 import { use, useCallback } from 'react';
-import { SECTION_ICONS } from '../constants/sections';
+import { isSectionName } from '../constants/sections';
 import { useServices } from '../contexts/AppContext';
 import type { StackParams } from '../navigation/appRoutes';
 
@@ -40,7 +40,7 @@ export function useOpenPath(): (path: string) => void {
 
       const { name, params } = route;
       const currentRoute = container?.getCurrentRoute();
-      if (name in SECTION_ICONS) {
+      if (isSectionName(name)) {
         container?.dispatch(StackActions.popTo('Sections', { screen: name, params }));
       } else if (name !== currentRoute?.name || !isEqual(params, currentRoute.params)) {
         container?.dispatch(StackActions.push(name, params));

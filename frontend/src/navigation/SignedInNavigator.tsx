@@ -1,14 +1,13 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import {
   findFocusedRoute,
+  getFocusedRouteNameFromRoute,
   type NavigationState,
   type NavigatorScreenParams,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
-import { BottomTabBar } from '../components/navigation/BottomTabBar';
 import { DrawerMenu } from '../components/navigation/DrawerMenu';
 import { DRAWER_WIDTH } from '../constants/layout';
 import { OFFICE_TABS, WORKER_TABS } from '../constants/sections';
@@ -16,18 +15,16 @@ import { useSession } from '../contexts/SessionContext';
 import { useColors } from '../hooks/useColors';
 import { useIsDesktop } from '../hooks/useIsDesktop';
 import { AppNavigationContainer } from './AppNavigationContainer';
-import type { FeatureRoutes, SectionRoute, StackRoute } from './routeTypes';
+import type { FeatureRoutes, StackRoute } from './routeTypes';
+import { SectionsNavigator, type SectionsNavigatorProps } from './SectionsNavigator';
 import { SystemNotificationHandler } from './SystemNotificationHandler';
 
 type DrawerParams = { Main: NavigatorScreenParams<{ Sections: NavigatorScreenParams<ParamListBase> }> };
 
 const Drawer = createDrawerNavigator<DrawerParams>();
 const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 
-interface MainNavigatorProps {
-  homeSection: string;
-  sections: SectionRoute[];
+interface MainNavigatorProps extends SectionsNavigatorProps {
   stackScreens: StackRoute[];
 }
 
@@ -35,18 +32,7 @@ function MainNavigator({ homeSection, sections, stackScreens }: MainNavigatorPro
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Sections">
-        {() => (
-          <Tabs.Navigator
-            initialRouteName={homeSection}
-            backBehavior="fullHistory"
-            screenOptions={{ headerShown: false }}
-            tabBar={(props) => <BottomTabBar {...props} />}
-          >
-            {sections.map(({ name, component }) => (
-              <Tabs.Screen key={name} name={name} component={component} />
-            ))}
-          </Tabs.Navigator>
-        )}
+        {() => <SectionsNavigator homeSection={homeSection} sections={sections} />}
       </Stack.Screen>
       {stackScreens.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
@@ -57,9 +43,10 @@ function MainNavigator({ homeSection, sections, stackScreens }: MainNavigatorPro
 
 /** A stack screen belongs to the section that its path starts with. */
 function getActiveSection(drawerState: NavigationState, stackScreens: StackRoute[]): string | undefined {
-  const routeName = findFocusedRoute(drawerState)?.name;
-  if (routeName === 'Main' || routeName === 'Sections') return undefined;
-  return stackScreens.find(({ name }) => name === routeName)?.path.split('/')[0] ?? routeName;
+  const route = findFocusedRoute(drawerState);
+  if (!route || route.name === 'Main') return undefined;
+  if (route.name === 'Sections') return getFocusedRouteNameFromRoute(route);
+  return stackScreens.find(({ name }) => name === route.name)?.path.split('/')[0] ?? route.name;
 }
 
 /** A drawer around one stack, whose first screen holds the sections. Only the user's role's screens exist. */

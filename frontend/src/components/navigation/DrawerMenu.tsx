@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OFFICE_MENU, SECTION_ICONS, WORKER_MENU, type SectionName } from '../../constants/sections';
 import { useSession } from '../../contexts/SessionContext';
-import { useOpenPath } from '../../hooks/useAppNavigation';
 import { useBadgeCounts } from '../../hooks/useBadgeCounts';
 import { AppText } from '../basics/AppText';
 import { Logo } from '../basics/Logo';
 import { Column, Row } from '../layouts/Stack';
 import { DrawerItem } from './DrawerItem';
+import { useOpenSection } from './useOpenSection';
 
 interface DrawerMenuProps extends Pick<DrawerContentComponentProps, 'navigation'> {
   /** The sections that this entry point has for the user's role. */
@@ -22,12 +22,12 @@ export function DrawerMenu({ navigation, availableSections, activeSection }: Dra
   const { t } = useTranslation();
   const { isOffice, company } = useSession();
   const insets = useSafeAreaInsets();
-  const openPath = useOpenPath();
+  const openSection = useOpenSection();
   const badgeCounts = useBadgeCounts();
 
-  function openSection(section: SectionName): void {
+  function selectSection(section: SectionName): void {
     navigation.closeDrawer();
-    openPath(`/${section}`);
+    openSection(section);
   }
 
   return (
@@ -63,7 +63,7 @@ export function DrawerMenu({ navigation, availableSections, activeSection }: Dra
                 icon={SECTION_ICONS[section]}
                 badgeCount={badgeCounts[section]}
                 isActive={section === activeSection}
-                onPress={() => openSection(section)}
+                onPress={() => selectSection(section)}
               />
             ))}
         </View>

@@ -3,7 +3,6 @@ export const receipts = {
     receipt: 'Receipt',
     add: 'Add receipt',
     store: 'Store',
-    employee: 'Worker',
     anyStatus: 'Any status',
     count_one: '{{count}} receipt',
     count_other: '{{count}} receipts',

@@ -5,7 +5,6 @@ export const receipts: typeof english = {
     receipt: 'Recibo',
     add: 'Agregar recibo',
     store: 'Tienda',
-    employee: 'Trabajador',
     anyStatus: 'Cualquier estado',
     count_one: '{{count}} recibo',
     count_other: '{{count}} recibos',

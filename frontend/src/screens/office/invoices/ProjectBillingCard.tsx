@@ -1,4 +1,4 @@
-import { formatMoney, formatWholeDollars } from '@finish-tally/core/formatting';
+import { formatMoney } from '@finish-tally/core/formatting';
 import type { Project } from '@finish-tally/core/schemas/project';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +7,6 @@ import { Figure } from '../../../components/basics/Figure';
 import { Card } from '../../../components/layouts/Card';
 import { Row } from '../../../components/layouts/Stack';
 import { useProjectBilling } from './useBillingQueries';
-
-/** Omits only zero cents: a rounded "Left to bill" could exceed the draw cap. */
-function formatExactAmount(cents: number): string {
-  return cents % 100 === 0 ? formatWholeDollars(cents) : formatMoney(cents);
-}
 
 /** Renders nothing until the project has been billed, since invoices are optional. */
 export function ProjectBillingCard({ project }: { project: Project }): ReactElement | null {
@@ -34,19 +29,19 @@ export function ProjectBillingCard({ project }: { project: Project }): ReactElem
   return (
     <Card>
       <Row wrap align="flex-start">
-        <Figure label={t('billing.billed')} value={formatExactAmount(billedCents)} />
-        <Figure label={t('billing.paid')} value={formatExactAmount(paidCents)} />
+        <Figure label={t('billing.billed')} value={formatMoney(billedCents)} />
+        <Figure label={t('billing.paid')} value={formatMoney(paidCents)} />
         {hasContract && (
           <Figure
             label={t(remainingCents < 0 ? 'billing.creditOwed' : 'billing.leftToBill')}
-            value={formatExactAmount(Math.abs(remainingCents))}
+            value={formatMoney(Math.abs(remainingCents))}
             valueColor={remainingCents < 0 ? 'error' : undefined}
           />
         )}
         {!hasContract && billing.hasTimeAndMaterials && (
           <Figure
             label={t('billing.billedMinusCost')}
-            value={formatExactAmount(profitCents)}
+            value={formatMoney(profitCents)}
             valueColor={profitCents < 0 ? 'error' : 'success'}
           />
         )}

@@ -41,7 +41,7 @@ export function ReceiptFeedScreen(): ReactElement {
   const header = (
     <ListToolbar>
       <FilterChip
-        label={t('receipts.employee')}
+        label={t('common.worker')}
         allLabel={t('common.everyone')}
         options={userOptions}
         value={userId}
