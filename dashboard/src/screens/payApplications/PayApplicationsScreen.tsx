@@ -7,9 +7,9 @@ import { ListToolbar } from '@finish-tally/frontend/src/components/lists/ListToo
 import { ProjectFilterChip } from '@finish-tally/frontend/src/components/lists/ProjectFilterChip';
 import { ResponsiveList } from '@finish-tally/frontend/src/components/lists/ResponsiveList';
 import type { TableColumn } from '@finish-tally/frontend/src/components/lists/Table';
+import { BillableProjectSheet } from '@finish-tally/frontend/src/components/modals/BillableProjectSheet';
 import { usePagedQuery } from '@finish-tally/frontend/src/hooks/useApiQuery';
 import { useFormat } from '@finish-tally/frontend/src/hooks/useFormat';
-import { BillableProjectSheet } from '@finish-tally/frontend/src/screens/office/invoices/BillableProjectSheet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplicationStatusPill } from './ApplicationStatusPill';

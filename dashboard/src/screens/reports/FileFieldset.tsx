@@ -13,7 +13,7 @@ import { Fieldset } from '@finish-tally/frontend/src/components/forms/Fieldset';
 import { ChoiceChips } from '@finish-tally/frontend/src/components/lists/ChoiceChips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildPath } from '../timesheets/buildPath';
+import { buildPath } from '../../routes/buildPath';
 import { DownloadButton } from './DownloadButton';
 import { GustoPreview } from './GustoPreview';
 import { QuickBooksPreview } from './QuickBooksPreview';

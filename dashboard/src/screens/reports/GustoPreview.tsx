@@ -12,8 +12,8 @@ import { PayProblemLinks } from '@finish-tally/frontend/src/screens/office/payRu
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { buildPath } from '../timesheets/buildPath';
-import { formatDecimalHours } from '../timesheets/formatDecimalHours';
+import { formatDecimalHours } from '../../formatDecimalHours';
+import { buildPath } from '../../routes/buildPath';
 import { DownloadButton } from './DownloadButton';
 import { PayrollNameSheet } from './PayrollNameSheet';
 

@@ -7,7 +7,7 @@ import { QueryPlaceholder } from '@finish-tally/frontend/src/components/states/Q
 import { useApiQuery } from '@finish-tally/frontend/src/hooks/useApiQuery';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildPath } from '../timesheets/buildPath';
+import { buildPath } from '../../routes/buildPath';
 import { DownloadButton } from './DownloadButton';
 
 export function QuickBooksPreview({ period }: { period: DateRange }): ReactElement {

@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { LaborFilterChips } from '../timesheets/LaborFilterChips';
+import { LaborFilterChips } from '../../components/LaborFilterChips';
 import { EXPORT_NAMES, FileFieldset } from './FileFieldset';
 
 const reportChoiceSchema = z.object({

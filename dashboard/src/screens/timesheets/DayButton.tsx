@@ -10,7 +10,7 @@ import { useColors } from '@finish-tally/frontend/src/hooks/useColors';
 import { useFormat } from '@finish-tally/frontend/src/hooks/useFormat';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatDecimalHours } from './formatDecimalHours';
+import { formatDecimalHours } from '../../formatDecimalHours';
 import { HoursText } from './GridCell';
 import { useFlagPills } from './useFlagPills';
 

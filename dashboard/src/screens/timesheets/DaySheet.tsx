@@ -17,7 +17,7 @@ import { useFormat } from '@finish-tally/frontend/src/hooks/useFormat';
 import { useLaborCostText } from '@finish-tally/frontend/src/hooks/useLaborCostText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildPath } from './buildPath';
+import { buildPath } from '../../routes/buildPath';
 
 export interface WorkerDay {
   userId: string;

@@ -3,7 +3,7 @@ import { useColors } from '@finish-tally/frontend/src/hooks/useColors';
 import { useIsDesktop } from '@finish-tally/frontend/src/hooks/useIsDesktop';
 import type { CSSProperties, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDecimalHours } from './formatDecimalHours';
+import { formatDecimalHours } from '../../formatDecimalHours';
 
 /** The width of a frozen column, and its distance from an edge of the grid. */
 export interface FrozenPosition {

@@ -6,7 +6,7 @@ import { createThemedStyles } from '@finish-tally/frontend/src/hooks/useColors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDecimalHours } from './formatDecimalHours';
+import { formatDecimalHours } from '../../formatDecimalHours';
 
 export function ProjectHoursCard({ projects }: Pick<Timesheet, 'projects'>): ReactElement | null {
   const { t } = useTranslation();

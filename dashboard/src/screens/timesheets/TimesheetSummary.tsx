@@ -7,7 +7,7 @@ import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDecimalHours } from './formatDecimalHours';
+import { formatDecimalHours } from '../../formatDecimalHours';
 
 export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }): ReactElement {
   const { totals, pendingRequestCount, needsReviewCount } = timesheet;

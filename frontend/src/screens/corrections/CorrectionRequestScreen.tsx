@@ -19,13 +19,13 @@ import { Notice } from '../../components/states/Notice';
 import { StaleDataNotice } from '../../components/states/StaleDataNotice';
 import { useSession } from '../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../hooks/useAppNavigation';
+import { useCorrectionRequest } from '../../hooks/useCorrectionRequests';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { useMarkNotificationsRead } from '../../hooks/useUnreadNotifications';
 import { CORRECTION_STATUS_ICONS, CorrectionStatusPill } from './CorrectionStatusPill';
 import { DecisionButtons } from './DecisionButtons';
 import { ShiftComparison } from './ShiftComparison';
-import { useCorrectionRequest } from './useCorrectionRequests';
 
 function RequestHero({
   request: { original, clockIn, clockOut, status },

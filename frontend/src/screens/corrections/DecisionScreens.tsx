@@ -8,9 +8,9 @@ import { Card } from '../../components/layouts/Card';
 import { LoadingScreen } from '../../components/states/LoadingScreen';
 import { useSession } from '../../contexts/SessionContext';
 import { useRouteParams } from '../../hooks/useAppNavigation';
+import { useCorrectionRequest } from '../../hooks/useCorrectionRequests';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { ShiftComparison } from './ShiftComparison';
-import { useCorrectionRequest } from './useCorrectionRequests';
 
 export function AdjustCorrectionRequestScreen(): ReactElement {
   const { t } = useTranslation();

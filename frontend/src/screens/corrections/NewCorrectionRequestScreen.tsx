@@ -7,7 +7,7 @@ import { LoadingScreen } from '../../components/states/LoadingScreen';
 import { useSession } from '../../contexts/SessionContext';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useNewId } from '../../hooks/useNewId';
-import { useTimeEntry } from '../crew/timeLog/useTimeEntry';
+import { useTimeEntry } from '../../hooks/useTimeEntry';
 
 interface RequestFormProps {
   /** The request's id, which makes a retry safe. */

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '../../../components/layouts/Screen';
 import { ScrollContent } from '../../../components/layouts/ScrollContent';
 import { Notice } from '../../../components/states/Notice';
+import { RejectedEntries } from '../../../components/states/RejectedEntries';
 import { SyncBadge } from '../../../components/states/SyncBadge';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { RejectedEntries } from '../timeLog/RejectedEntries';
 
 /** What every state of the clock shows. */
 export function ClockLayout({

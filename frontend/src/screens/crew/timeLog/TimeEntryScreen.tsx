@@ -16,15 +16,15 @@ import { StaleDataNotice } from '../../../components/states/StaleDataNotice';
 import { useSession } from '../../../contexts/SessionContext';
 import type { QueryState } from '../../../hooks/useApiQuery';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
+import { usePendingCorrectionRequests } from '../../../hooks/useCorrectionRequests';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTimeEntry } from '../../../hooks/useTimeEntry';
 import { PendingCorrectionRequests } from '../../corrections/PendingCorrectionRequests';
-import { usePendingCorrectionRequests } from '../../corrections/useCorrectionRequests';
 import { useRequestCorrectionCommand } from '../../corrections/useRequestCorrectionCommand';
 import { DeleteEntryButton } from '../../office/timeEntries/DeleteEntryButton';
 import { OfficeEntryNotices } from '../../office/timeEntries/OfficeEntryNotices';
 import { EntryHistory } from './EntryHistory';
 import { EntryPayCard } from './EntryPayCard';
-import { useTimeEntry } from './useTimeEntry';
 
 function TimeEntryDetails({ entry, query }: { entry: TimeEntry; query: QueryState<TimeEntry> }): ReactElement {
   const { t } = useTranslation();

@@ -3,15 +3,15 @@ import type { Proposal } from '@finish-tally/core/schemas/proposal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { LockedScreen } from '../../../components/signing/LockedScreen';
+import { isAwaitingSignature } from '../../../components/signing/SignableDocument';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { Notice } from '../../../components/states/Notice';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
 import { useNewId } from '../../../hooks/useNewId';
+import { useProposal } from '../../../hooks/useProposal';
 import { useEditForm, useSchemaForm } from '../../../hooks/useSchemaForm';
-import { LockedScreen } from '../proposals/signing/LockedScreen';
-import { isAwaitingSignature } from '../proposals/signing/SignableDocument';
-import { useProposal } from '../proposals/useProposal';
 import { ChangeOrderFields } from './ChangeOrderFields';
 import { useChangeOrder } from './useChangeOrder';
 

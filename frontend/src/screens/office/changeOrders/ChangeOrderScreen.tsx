@@ -6,12 +6,12 @@ import { AppText } from '../../../components/basics/AppText';
 import { Button } from '../../../components/basics/Button';
 import { Card } from '../../../components/layouts/Card';
 import { Section } from '../../../components/layouts/Section';
+import { DocumentScreen } from '../../../components/signing/DocumentScreen';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 import type { QueryState } from '../../../hooks/useApiQuery';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
-import { DocumentScreen } from '../proposals/signing/DocumentScreen';
 import { ContractChangeCard } from './ContractChangeCard';
 import { useChangeOrder } from './useChangeOrder';
 

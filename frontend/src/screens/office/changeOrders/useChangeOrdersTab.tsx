@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { Command } from '../../../components/basics/Button';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useListContent } from '../../../components/lists/useListContent';
+import { StatusPill } from '../../../components/signing/StatusPill';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ProjectTab, ProjectTabOptions } from '../projects/projectTab';
-import { StatusPill } from '../proposals/signing/StatusPill';
 
 const TAB_NAME = 'changeOrders';
 

@@ -6,11 +6,11 @@ import { z } from 'zod';
 import { Figure } from '../../../components/basics/Figure';
 import { Screen } from '../../../components/layouts/Screen';
 import { ResponsiveList } from '../../../components/lists/ResponsiveList';
+import { BillableProjectSheet } from '../../../components/modals/BillableProjectSheet';
 import { Tabs } from '../../../components/navigation/Tabs';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRouteParam } from '../../../hooks/useRouteParam';
-import { BillableProjectSheet } from './BillableProjectSheet';
 import { useInvoiceListLayout } from './useInvoiceListLayout';
 
 const FILTERS = ['all', ...INVOICE_FILTERS] as const;

@@ -12,18 +12,18 @@ import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { TextField } from '../../../components/forms/TextField';
 import { Card } from '../../../components/layouts/Card';
+import { LockedScreen } from '../../../components/signing/LockedScreen';
+import { isAwaitingSignature, isLocked } from '../../../components/signing/SignableDocument';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { Notice } from '../../../components/states/Notice';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
 import { useNewId } from '../../../hooks/useNewId';
+import { useProposal } from '../../../hooks/useProposal';
 import { useEditForm, useSchemaForm } from '../../../hooks/useSchemaForm';
 import { ProposalTotal } from './lineAmounts';
 import { BLANK_LINE, LineItemFields } from './LineItemFields';
 import { ProposalPartyFields } from './ProposalPartyFields';
-import { LockedScreen } from './signing/LockedScreen';
-import { isAwaitingSignature, isLocked } from './signing/SignableDocument';
-import { useProposal } from './useProposal';
 
 const BLANK_FIELDS: ProposalFields = {
   projectId: '',

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow';
 import { ResponsiveList } from '../../../components/lists/ResponsiveList';
 import type { ListOptions } from '../../../components/lists/useListContent';
+import { StatusPill } from '../../../components/signing/StatusPill';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
-import { StatusPill } from './signing/StatusPill';
 
 const getTitle = ({ number, projectName }: ProposalSummary): string => `#${number} ${projectName}`;
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Command } from '../../../components/basics/Button';
+import { DocumentScreen } from '../../../components/signing/DocumentScreen';
+import { isLocked } from '../../../components/signing/SignableDocument';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { Notice } from '../../../components/states/Notice';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigation';
+import { useProposal } from '../../../hooks/useProposal';
 import { ContractNotice } from './ContractNotice';
 import { ProposalContent } from './ProposalContent';
-import { DocumentScreen } from './signing/DocumentScreen';
-import { isLocked } from './signing/SignableDocument';
-import { useProposal } from './useProposal';
 
 export function ProposalScreen(): ReactElement {
   const { t } = useTranslation();

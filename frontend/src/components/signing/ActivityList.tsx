@@ -1,11 +1,11 @@
 import { compact, sortBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, type IconTileProps } from '../../../../components/basics/IconTile';
-import { RowCard } from '../../../../components/layouts/Card';
-import { Section } from '../../../../components/layouts/Section';
-import { ListRow } from '../../../../components/lists/ListRow';
-import { useFormat } from '../../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import { IconTile, type IconTileProps } from '../basics/IconTile';
+import { RowCard } from '../layouts/Card';
+import { Section } from '../layouts/Section';
+import { ListRow } from '../lists/ListRow';
 import { isAwaitingSignature, type SignableDocument } from './SignableDocument';
 
 interface ActivityEvent extends IconTileProps {

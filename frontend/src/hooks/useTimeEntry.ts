@@ -2,11 +2,11 @@ import { getLocalDate } from '@finish-tally/core/calendar';
 import { listCompanyWeeks } from '@finish-tally/core/pricing/companyWeek';
 import { getEntryPrice } from '@finish-tally/core/pricing/laborTotals';
 import { timeEntrySchema, type TimeEntry } from '@finish-tally/core/schemas/timeEntry';
-import { useSession } from '../../../contexts/SessionContext';
-import { LIVE_REFETCH_INTERVAL_MS, useApiQuery, type QueryState } from '../../../hooks/useApiQuery';
-import { useLocalClock } from '../../../hooks/useLocalClock';
-import { useNowMs } from '../../../hooks/useTime';
-import { priceTimeLog } from '../../../hooks/useWeekCosts';
+import { useSession } from '../contexts/SessionContext';
+import { LIVE_REFETCH_INTERVAL_MS, useApiQuery, type QueryState } from './useApiQuery';
+import { useLocalClock } from './useLocalClock';
+import { useNowMs } from './useTime';
+import { priceTimeLog } from './useWeekCosts';
 
 /** An entry that the phone holds is priced there, since the server may not have it yet. */
 export function useTimeEntry(timeEntryId: string): QueryState<TimeEntry> {

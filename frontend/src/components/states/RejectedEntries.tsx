@@ -2,16 +2,16 @@ import { correctionRequestSchema } from '@finish-tally/core/schemas/correctionRe
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Notice } from '../../../components/states/Notice';
-import { useSession } from '../../../contexts/SessionContext';
-import { useAction } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useLocalClock } from '../../../hooks/useLocalClock';
-import { useShiftText } from '../../../hooks/useShiftText';
-import { isRejection } from '../../../services/api/ApiError';
-import type { QueuedEntry } from '../../../services/clock/localEntries';
-import type { RejectedOperation } from '../../../services/LocalQueue';
+import { useSession } from '../../contexts/SessionContext';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useLocalClock } from '../../hooks/useLocalClock';
+import { useShiftText } from '../../hooks/useShiftText';
+import { isRejection } from '../../services/api/ApiError';
+import type { QueuedEntry } from '../../services/clock/localEntries';
+import type { RejectedOperation } from '../../services/LocalQueue';
+import { Notice } from './Notice';
 
 function RejectedEntry({ rejection }: { rejection: RejectedOperation<QueuedEntry> }): ReactElement {
   const { t } = useTranslation();

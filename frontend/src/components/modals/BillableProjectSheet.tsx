@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet } from '../../../components/modals/OptionSheet';
-import { Sheet } from '../../../components/modals/Sheet';
-import { EmptyState } from '../../../components/states/EmptyState';
-import { QueryPlaceholder } from '../../../components/states/QueryContent';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { convertProjectToOption, useAllProjects } from '../../../hooks/useOptions';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { convertProjectToOption, useAllProjects } from '../../hooks/useOptions';
+import { EmptyState } from '../states/EmptyState';
+import { QueryPlaceholder } from '../states/QueryContent';
+import { OptionSheet } from './OptionSheet';
+import { Sheet } from './Sheet';
 
 interface BillableProjectSheetProps {
   /** The projects load while the sheet is closed. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../../components/layouts/Screen';
-import { ScrollContent } from '../../../../components/layouts/ScrollContent';
-import { EmptyState } from '../../../../components/states/EmptyState';
-import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Screen } from '../layouts/Screen';
+import { ScrollContent } from '../layouts/ScrollContent';
+import { EmptyState } from '../states/EmptyState';
 
 /** Replaces the editor of a signed or approved document. */
 export function LockedScreen({ title, projectId }: { title: string; projectId: string }): ReactElement {

@@ -1,5 +1,5 @@
 import { proposalSchema, type Proposal } from '@finish-tally/core/schemas/proposal';
-import { useApiQuery, type QueryState } from '../../../hooks/useApiQuery';
+import { useApiQuery, type QueryState } from './useApiQuery';
 
 /** Fetches nothing without `proposalId`. */
 export function useProposal(proposalId: string | undefined): QueryState<Proposal> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../../components/states/Notice';
+import { Notice } from '../states/Notice';
 import type { SignableDocument } from './SignableDocument';
 
 /** Says what a status means and what to do next. Renders nothing while the document is a draft or with the client. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill, type PillProps } from '../../../../components/basics/Pill';
+import { Pill, type PillProps } from '../basics/Pill';
 import type { DocumentStatus } from './SignableDocument';
 
 const STATUS_STYLES: Record<DocumentStatus, Pick<PillProps, 'tone' | 'icon'>> = {

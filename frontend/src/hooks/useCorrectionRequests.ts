@@ -3,7 +3,7 @@ import {
   correctionRequestSchema,
   type CorrectionRequest,
 } from '@finish-tally/core/schemas/correctionRequest';
-import { useApiQuery, type QueryState } from '../../hooks/useApiQuery';
+import { useApiQuery, type QueryState } from './useApiQuery';
 
 export function useCorrectionRequest(id: string): QueryState<CorrectionRequest> {
   return useApiQuery(`/correction-requests/${id}`, correctionRequestSchema);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
-import { AppText } from '../../../../components/basics/AppText';
-import { Button } from '../../../../components/basics/Button';
-import { Card } from '../../../../components/layouts/Card';
-import { Column, Row } from '../../../../components/layouts/Stack';
-import { useSession } from '../../../../contexts/SessionContext';
-import { useAction } from '../../../../hooks/useAction';
+import { useSession } from '../../contexts/SessionContext';
+import { useAction } from '../../hooks/useAction';
+import { AppText } from '../basics/AppText';
+import { Button } from '../basics/Button';
+import { Card } from '../layouts/Card';
+import { Column, Row } from '../layouts/Stack';
 import { QrCode } from './QrCode';
 
 export function SignInPersonCard({ publicToken }: { publicToken: string }): ReactElement {

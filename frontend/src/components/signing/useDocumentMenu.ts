@@ -1,10 +1,10 @@
 import { signableSchema } from '@finish-tally/core/schemas/signature';
 import { useTranslation } from 'react-i18next';
-import type { Command } from '../../../../components/basics/Button';
-import { useSession } from '../../../../contexts/SessionContext';
-import { useAction } from '../../../../hooks/useAction';
-import { useAppNavigation } from '../../../../hooks/useAppNavigation';
-import { useFileAction } from '../../../../hooks/useFileAction';
+import { useSession } from '../../contexts/SessionContext';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFileAction } from '../../hooks/useFileAction';
+import type { Command } from '../basics/Button';
 import { isAwaitingSignature, type SignableDocument } from './SignableDocument';
 
 export function useDocumentMenu(document: SignableDocument): Command[] {

@@ -2,12 +2,12 @@ import { signableSchema } from '@finish-tally/core/schemas/signature';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { ActionTile } from '../../../../components/basics/ActionTile';
-import { Button } from '../../../../components/basics/Button';
-import { Row } from '../../../../components/layouts/Stack';
-import { EmailSheet } from '../../../../components/modals/EmailSheet';
-import { useSession } from '../../../../contexts/SessionContext';
-import { useAction } from '../../../../hooks/useAction';
+import { useSession } from '../../contexts/SessionContext';
+import { useAction } from '../../hooks/useAction';
+import { ActionTile } from '../basics/ActionTile';
+import { Button } from '../basics/Button';
+import { Row } from '../layouts/Stack';
+import { EmailSheet } from '../modals/EmailSheet';
 import { isLocked, type SignableDocument } from './SignableDocument';
 
 export interface DocumentButtonsProps {

@@ -1,10 +1,10 @@
 import { signableSchema } from '@finish-tally/core/schemas/signature';
 import { useTranslation } from 'react-i18next';
-import type { Command } from '../../../../components/basics/Button';
-import { useServices } from '../../../../contexts/AppContext';
-import { useFeedback } from '../../../../contexts/FeedbackContext';
-import { useSession } from '../../../../contexts/SessionContext';
-import { useAction } from '../../../../hooks/useAction';
+import { useServices } from '../../contexts/AppContext';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useSession } from '../../contexts/SessionContext';
+import { useAction } from '../../hooks/useAction';
+import type { Command } from '../basics/Button';
 import { isAwaitingSignature, type SignableDocument } from './SignableDocument';
 
 /** Sends the document unless it is already with the client, then shares its public link. */
