@@ -5,7 +5,7 @@ const validatedResponses = new WeakSet<object>();
 
 /** A response that an older version of the app stored can have another shape, and then counts as missing. */
 export function isValidResponse(schema: z.ZodType, data: unknown): boolean {
-  if (typeof data !== 'object' || data === null) return false;
+  if (typeof data !== 'object' || data === null) return schema.safeParse(data).success;
   // Every render asks again, so each response is parsed only until it passes.
   if (!validatedResponses.has(data) && schema.safeParse(data).success) validatedResponses.add(data);
   return validatedResponses.has(data);
