@@ -1,26 +1,23 @@
 import type { PushMessage } from '@finish-tally/core/schemas/pushMessage';
 import type { WebSocket } from 'ws';
 import type { Actor } from '../services/auth/Actor';
+import { ChangeThrottle } from './ChangeThrottle';
 import type { CompanyEvent } from './companyEvents';
 
 interface Connection extends Pick<Actor, 'userId' | 'role'> {
   socket: WebSocket;
 }
 
-function sendMessage({ socket }: Connection, message: PushMessage): void {
-  socket.send(JSON.stringify(message));
-}
-
-function deliverToConnection(connection: Connection, event: CompanyEvent): void {
+function deliverToConnection(connection: Connection, event: CompanyEvent, throttle: ChangeThrottle): void {
   if (event.type === 'notification') {
-    if (event.userId === connection.userId)
-      sendMessage(connection, { type: 'notification', notification: event.notification });
+    const message: PushMessage = { type: 'notification', notification: event.notification };
+    if (event.userId === connection.userId) connection.socket.send(JSON.stringify(message));
     return;
   }
 
   const isOwnRow = event.audience === connection.userId;
   const canSeeChange = isOwnRow || event.audience === 'everyone' || connection.role !== 'worker';
-  if (canSeeChange) sendMessage(connection, { type: 'changed' });
+  if (canSeeChange) throttle.announceChange(connection.socket);
   // The user's role, status or sessions changed. The client reconnects, and is authenticated again.
   if (isOwnRow && ['users', 'sessions'].includes(event.table)) connection.socket.close();
 }
@@ -28,6 +25,7 @@ function deliverToConnection(connection: Connection, event: CompanyEvent): void 
 /** This process's open sockets, by company. */
 export class ConnectionRegistry {
   private readonly connectionsByCompany = new Map<string, Set<Connection>>();
+  private readonly throttle = new ChangeThrottle();
 
   addConnection({ companyId, userId, role }: Actor, socket: WebSocket): void {
     const connection = { userId, role, socket };
@@ -46,6 +44,8 @@ export class ConnectionRegistry {
   }
 
   deliverEvent(event: CompanyEvent): void {
-    this.connectionsByCompany.get(event.companyId)?.forEach((connection) => deliverToConnection(connection, event));
+    this.connectionsByCompany
+      .get(event.companyId)
+      ?.forEach((connection) => deliverToConnection(connection, event, this.throttle));
   }
 }

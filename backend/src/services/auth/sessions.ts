@@ -57,10 +57,6 @@ export async function findSession(database: Knex, token: string, now: Date): Pro
   return isPastUploadPeriod ? undefined : { actor: toActor(row, now), token, expiresAt: row.expiresAt };
 }
 
-export async function findActorByToken(database: Knex, token: string, now: Date): Promise<Actor | null> {
-  return (await findSession(database, token, now))?.actor ?? null;
-}
-
 function getExpiry(now: Date): string {
   return toIsoString(now.getTime() + SESSION_LIFETIME_MS);
 }

@@ -51,9 +51,12 @@ async function replaceCosts(
     .select(...LABOR_COST_COLUMNS)
     .options({ name: 'listStoredCosts' });
 
-  for (const outdatedCosts of chunk(differenceBy(storedCosts, costs, serializeCost), BATCH_SIZE)) {
-    const keys = outdatedCosts.map(({ timeEntryId, date }) => [timeEntryId, date]);
-    await trx('laborCosts').whereIn(['timeEntryId', 'date'], keys).delete();
+  const outdatedCosts = differenceBy(storedCosts, costs, serializeCost);
+  if (outdatedCosts.length > 0) {
+    const keyColumns = [outdatedCosts.map((cost) => cost.timeEntryId), outdatedCosts.map((cost) => cost.date)];
+    await trx('laborCosts')
+      .whereRaw('(time_entry_id, date) in (select * from unnest(?::uuid[], ?::date[]))', keyColumns)
+      .delete();
   }
   for (const newCosts of chunk(differenceBy(costs, storedCosts, serializeCost), BATCH_SIZE)) {
     await trx('laborCosts').insert(newCosts);
