@@ -184,6 +184,12 @@ describe('a reimbursement', () => {
     await expect(worker.patch(receiptPath, { isRepaid: true })).rejects.toMatchObject({ status: 403 });
   });
 
+  it('prevents deleting its receipt, whose duplicate would then be repaid too', async () => {
+    await owner.patch(receiptPath, { isRepaid: true });
+
+    await expect(owner.delete(receiptPath)).rejects.toMatchObject({ code: 'receipt_repaid' });
+  });
+
   it('fixes the amount that was repaid', async () => {
     await owner.patch(receiptPath, { isRepaid: true });
 

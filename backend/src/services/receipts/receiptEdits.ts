@@ -65,6 +65,7 @@ export async function deleteReceipt(
     await createOrLockReceipt(trx, actor, { id, capturedAt });
   }
   const row = await lockEditableReceipt(trx, actor, id);
+  if (row.repaidAt) throw new ConflictError('receipt_repaid', `Receipt ${id} was repaid at ${row.repaidAt}`);
   await writeReceipt(trx, row, { deletedAt: actor.now.toISOString(), isReading: false });
   if (!row.projectId) await enqueueImageDeletion(trx, row);
 }
