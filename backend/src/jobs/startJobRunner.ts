@@ -4,15 +4,12 @@ import pg from 'pg';
 import { getConnectionConfig } from '../database/getConnectionConfig';
 import type { Dependencies } from '../dependencies';
 import { createJobLogger } from './createJobLogger';
-import { createInvoiceTasks } from './invoiceTasks';
 import { createMailTasks } from './mailTasks';
 import { createMaintenanceTasks, MAINTENANCE_CRONTAB } from './maintenanceTasks';
 import { createNotificationTasks } from './notificationTasks';
-import { createPayStatementTasks } from './payStatementTasks';
 import { createPlanTasks, PLAN_CRONTAB } from './planTasks';
 import { createReceiptReadingTasks, createReceiptTasks } from './receiptTasks';
 import { runWorkers } from './runWorkers';
-import { createSignatureTasks } from './signatureTasks';
 
 const CONCURRENCY = 4;
 /** Three stay in use: each runner listens on one, and one holds the advisory locks. */
@@ -30,9 +27,6 @@ function listRunnerOptions(dependencies: Dependencies): RunnerOptions[] {
       ...createMailTasks(dependencies),
       ...createNotificationTasks(dependencies),
       ...createReceiptTasks(dependencies),
-      ...createSignatureTasks(dependencies),
-      ...createInvoiceTasks(dependencies),
-      ...createPayStatementTasks(dependencies),
       ...createPlanTasks(dependencies),
     },
   };

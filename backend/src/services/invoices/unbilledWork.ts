@@ -1,4 +1,4 @@
-import { addDays, getLocalDate, getStartOfDayMs, toIsoString } from '@finish-tally/core/calendar';
+import { getEndOfDayMs, getLocalDate, toIsoString } from '@finish-tally/core/calendar';
 import { findEffectiveRate, getPaidInterval } from '@finish-tally/core/pricing/workSegments';
 import type { UnbilledEntry, UnbilledWork, UnbilledWorkQuery } from '@finish-tally/core/schemas/projectBilling';
 import { groupBy, partition, uniq } from 'es-toolkit';
@@ -47,7 +47,7 @@ export async function getUnbilledWork(
   const project = await getProjectRow(database, actor.companyId, projectId);
   const entries = await queryUnbilledRows(database, 'timeEntries', project.id, excludedInvoiceId)
     .join('users', 'users.id', 'timeEntries.userId')
-    .where('clockIn', '<', toIsoString(getStartOfDayMs(addDays(throughDate, 1), actor.company.timeZone)))
+    .where('clockIn', '<', toIsoString(getEndOfDayMs(throughDate, actor.company.timeZone)))
     .orderBy(['users.name', 'clockIn'])
     .select<EntryRow[]>('timeEntries.*', 'users.name as userName');
   // A receipt's edit also writes its duplicates, so it could deadlock with the share locks below.

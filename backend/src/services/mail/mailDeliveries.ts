@@ -9,12 +9,14 @@ import type { Actor } from '../auth/Actor';
 
 const FAILURE_DISPLAY_MS = 7 * DAY_MS;
 
+export type DocumentMailTaskName = 'sendInvoiceMail' | 'sendPayStatement' | 'sendSignatureRequest' | 'sendSignedCopy';
+
 type NewDelivery = Pick<MailDeliveryRow, 'companyId' | 'documentId' | 'path' | 'recipient'>;
 
-/** Queues an email whose progress the sender can see. `taskName` names a task made by `createDocumentMailTask`. */
+/** Queues an email whose progress the sender can see. */
 export async function enqueueDocumentMail(
   trx: Knex.Transaction,
-  taskName: string,
+  taskName: DocumentMailTaskName,
   delivery: NewDelivery,
   now: Date,
 ): Promise<void> {
