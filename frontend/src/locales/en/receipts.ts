@@ -100,7 +100,7 @@ export const receipts = {
     image_missing: 'The photo is no longer on this device.',
     image_not_stored: 'That photo couldn’t be saved. Check your free space, or try another.',
     receipt_locked: 'The office has handled this receipt. Ask them if it needs a change.',
-    receipt_repaid: 'This was already paid back. Undo that before changing the amount or who paid.',
+    receipt_repaid: 'This was already paid back. Undo that before deleting it or changing the amount or who paid.',
     receipt_not_repayable: 'Save the amount and who paid first.',
     reimbursement_changed: 'The amount owed is now {{totalCents}}. Check it and try again.',
   },

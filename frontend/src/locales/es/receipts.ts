@@ -102,7 +102,7 @@ export const receipts: typeof english = {
     image_missing: 'La foto ya no está en este dispositivo.',
     image_not_stored: 'No se pudo guardar esa foto. Revisa tu espacio libre o prueba con otra.',
     receipt_locked: 'La oficina ya revisó este recibo. Avísales si necesita un cambio.',
-    receipt_repaid: 'Esto ya se reembolsó. Deshazlo antes de cambiar el monto o quién pagó.',
+    receipt_repaid: 'Esto ya se reembolsó. Deshazlo antes de eliminarlo o de cambiar el monto o quién pagó.',
     receipt_not_repayable: 'Primero guarda el monto y quién pagó.',
     reimbursement_changed: 'Ahora se deben {{totalCents}}. Revísalo e inténtalo de nuevo.',
   },
