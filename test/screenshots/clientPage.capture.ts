@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { buildLines, createContractor, createSentChangeOrder, createSentProposal } from '../support/proposalFixtures';
 import { test } from './screenshotTest';
 
@@ -26,22 +25,14 @@ test('client page of a change order', async ({ server, page, capture }) => {
   await capture('client-page-print', { fullPage: true });
 });
 
-test('signing and its emails', async ({ server, page, capture }) => {
+test('signing and its emails', async ({ server, page, capture, captureMail }) => {
   const company = await createContractor(server);
   const { owner, client } = company;
   const { id, publicToken } = await createSentProposal(company, { validUntil: '2027-02-15' });
   const acceptButton = page.getByRole('button', { name: 'Accept proposal' });
 
-  async function captureMail(name, index) {
-    const getMessage = () =>
-      server.mailbox.messages.filter(({ recipients }) => recipients.includes(client.email))[index];
-    await expect.poll(getMessage, { timeout: 30_000 }).toBeDefined();
-    await page.setContent(getMessage().html);
-    await capture(name, { fullPage: true });
-  }
-
   await owner.post(`/proposals/${id}/send`, { email: client.email });
-  await captureMail('client-mail-request', 0);
+  await captureMail('mail-proposal', client.email);
   await page.goto(`${server.url}/p/${publicToken}`);
   await acceptButton.click();
   await capture('client-page-blank-name', { fullPage: true });
@@ -50,5 +41,5 @@ test('signing and its emails', async ({ server, page, capture }) => {
   await acceptButton.click();
   await capture('client-page-changed', { fullPage: true });
   await acceptButton.click();
-  await captureMail('client-mail-signed', 1);
+  await captureMail('mail-proposal-signed', client.email, /^Your /);
 });

@@ -1,39 +1,18 @@
-import { createSession } from '@finish-tally/backend/services/auth/sessions';
-import { seedCompany } from '@finish-tally/dev/seed/seedCompany';
 import { createI18n } from '@finish-tally/frontend/src/locales/createI18n.ts';
-import { test as browserTest } from '../support/browserTest';
-import { createTestClient } from '../support/createTestClient';
-import { TEST_TIME_ZONE } from '../support/testTime';
+import { expect } from '@playwright/test';
+import { test as sampleCompanyTest } from '../support/sampleCompanyTest';
 
 /** Covers the app's longest animation. */
 const SETTLE_TIME_MS = 400;
 
 /**
- * Adds to the browser fixtures:
- * - `seed`: the sample company's `projectIds`, and `users` such as `seed.users.maria`. Captures share it, so one
- *   that writes uses a company of its own from the fixtures.
+ * Adds to the sample company's fixtures:
  * - `t`: the app's text in this variant's language.
  * - `openScreen(user, path)`: the phone preview or, at desktop width, the web dashboard.
  * - `capture(name)`: waits for the network and writes `screenshots/<variant>/<name>.png`.
+ * - `captureMail(name, recipient, subjectPattern)`: waits for that email and captures it.
  */
-export const test = browserTest.extend({
-  initialTime: ['2027-01-08 11:20:36', { scope: 'worker' }],
-
-  seed: [
-    async ({ server, initialTime }, use) => {
-      server.setNow(initialTime);
-      const { database, getNow } = server.dependencies;
-      const { actors, projectIds } = await seedCompany(server.dependencies, TEST_TIME_ZONE);
-      const users = {};
-      for (const [name, { userId }] of Object.entries(actors)) {
-        const { token } = await createSession(database, userId, getNow());
-        users[name] = { ...createTestClient(server, token), id: userId, token };
-      }
-      await use({ users, projectIds });
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
-
+export const test = sampleCompanyTest.extend({
   language: ({ locale }, use) => use(locale?.startsWith('es') ? 'es' : 'en'),
 
   t: ({ language }, use) => use(createI18n(language).t),
@@ -59,4 +38,15 @@ export const test = browserTest.extend({
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png`, fullPage });
     });
   },
+
+  captureMail: ({ server, page, capture }, use) =>
+    use(async (name, recipient, subjectPattern = /./) => {
+      const findMessage = () =>
+        server.mailbox.messages.find(
+          ({ recipients, subject }) => recipients.includes(recipient) && subjectPattern.test(subject),
+        );
+      await expect.poll(findMessage, { timeout: 30_000 }).toBeDefined();
+      await page.setContent(findMessage().html);
+      await capture(name, { fullPage: true });
+    }),
 });

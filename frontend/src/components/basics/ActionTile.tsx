@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { CARD_RADIUS } from '../../constants/layout';
+import { createThemedStyles, useColors } from '../../hooks/useColors';
 import { AppText } from './AppText';
 import type { Command } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { CARD_RADIUS } from '../../constants/layout';
-import { createThemedStyles } from '../../hooks/useColors';
 
-export function ActionTile({ label, icon, disabled, onPress }: Command & { icon: IconName }): ReactElement {
+export function ActionTile({ label, icon, disabled, isLoading, onPress }: Command & { icon: IconName }): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
       onPress={onPress}
       style={[styles.tile, disabled && styles.disabled]}
     >
-      <Icon name={icon} color="onPrimaryContainer" />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden size={24} color={colors.onPrimaryContainer} />
+      ) : (
+        <Icon name={icon} color="onPrimaryContainer" />
+      )}
       <AppText variant="strong" color="onPrimaryContainer" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>

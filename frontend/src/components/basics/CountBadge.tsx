@@ -19,9 +19,8 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
 
 const useStyles = createThemedStyles((colors) => ({
   badge: {
-    minWidth: 20,
-    paddingHorizontal: 6,
-    paddingVertical: 1,
+    minWidth: 18,
+    paddingHorizontal: 5,
     borderRadius: 12,
     backgroundColor: colors.warningContainer,
   },

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
   disabled: { opacity: 0.4 },
-  badge: { position: 'absolute', top: 2, right: 0, pointerEvents: 'none' },
+  badge: { position: 'absolute', top: 4, right: 6, pointerEvents: 'none' },
 });

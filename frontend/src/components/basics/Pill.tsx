@@ -18,7 +18,12 @@ export function Pill({ label, tone = 'neutral', icon, isLarge }: PillProps): Rea
   return (
     <View style={[styles.pill, isLarge && styles.large, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon name={icon} size={15} color={foreground} />}
-      <AppText variant={isLarge ? 'figure' : 'label'} color={foreground} style={styles.label}>
+      <AppText
+        variant={isLarge ? 'figure' : 'label'}
+        color={foreground}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

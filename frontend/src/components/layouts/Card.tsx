@@ -23,19 +23,23 @@ export function Card({ children, onPress, isHighlighted, style }: CardProps): Re
   );
 }
 
+interface RowCardProps extends Pick<CardProps, 'children' | 'isHighlighted'> {
+  /** Padded content after the rows, such as a total. */
+  footer?: ReactNode;
+}
+
 /** A card of a few ListRows, with a divider between each two. A list that can grow is a ResponsiveList. */
-export function RowCard({ children, isHighlighted }: Pick<CardProps, 'children' | 'isHighlighted'>): ReactElement {
+export function RowCard({ children, isHighlighted, footer }: RowCardProps): ReactElement {
   const styles = useStyles();
+  const rows = Children.toArray([children, footer && <View style={styles.footer}>{footer}</View>]);
   return (
     <Card isHighlighted={isHighlighted} style={styles.rowCard}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider bold horizontalInset />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.filter(isValidElement).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider bold horizontalInset />}
+          {row}
+        </Fragment>
+      ))}
     </Card>
   );
 }
@@ -56,5 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   highlighted: { borderWidth: 2, borderColor: colors.primary },
   rowCard: { gap: 0, padding: 0, overflow: 'hidden' },
+  footer: { padding: 16 },
   summary: { borderColor: colors.header, backgroundColor: colors.header },
 }));

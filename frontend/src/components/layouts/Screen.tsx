@@ -12,6 +12,7 @@ import { DesktopHeader } from '../navigation/DesktopHeader';
 import type { HeaderProps } from '../navigation/HeaderProps';
 import { PhoneHeader } from '../navigation/PhoneHeader';
 import { LapsedNotice } from '../states/LapsedNotice';
+import { createFooterStyle } from './createFooterStyle';
 import { Fab, FAB_CLEARANCE } from './Fab';
 
 export interface ScreenProps extends Omit<HeaderProps, 'isSection'> {
@@ -71,5 +72,5 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   phoneNotice: { paddingTop: 12 },
   desktopNotice: { paddingBottom: 8 },
-  footer: { gap: 8, paddingTop: 8, paddingBottom: 12 },
+  footer: { ...createFooterStyle(colors), paddingBottom: 12 },
 }));

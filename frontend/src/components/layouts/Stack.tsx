@@ -11,7 +11,9 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 12, align, justify, fill, style, ...props }: StackProps): ReactElement {
-  return <View style={[{ gap, alignItems: align, justifyContent: justify }, fill && styles.fill, style]} {...props} />;
+  // On the web an inline `gap` would override a `rowGap` in `style`.
+  const layout = { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify };
+  return <View style={[layout, fill && styles.fill, style]} {...props} />;
 }
 
 export function Row({ align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
@@ -12,7 +13,7 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** Pills, under the subtitle. */
   pills?: ReactNode;
-  /** A figure, at the right. */
+  /** A figure, at the right or, with large text, under the rest. */
   value?: string;
   valueCaption?: string;
   /** Defaults to a chevron on a pressable row without a value. */
@@ -32,6 +33,20 @@ export function ListRow({
   ...accessibility
 }: ListRowProps): ReactElement {
   const hasChevron = onPress && !value && trailing === undefined;
+  const isLargeText = useIsLargeText();
+  const valueAlign = isLargeText ? 'left' : 'right';
+  const valueColumn = value ? (
+    <View style={!isLargeText && styles.value}>
+      <AppText variant="strong" align={valueAlign}>
+        {value}
+      </AppText>
+      {valueCaption ? (
+        <AppText variant="secondary" align={valueAlign}>
+          {valueCaption}
+        </AppText>
+      ) : null}
+    </View>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -44,19 +59,9 @@ export function ListRow({
             {pills}
           </Row>
         ) : null}
+        {isLargeText && valueColumn}
       </Column>
-      {value ? (
-        <View style={styles.value}>
-          <AppText variant="strong" align="right">
-            {value}
-          </AppText>
-          {valueCaption ? (
-            <AppText variant="secondary" align="right">
-              {valueCaption}
-            </AppText>
-          ) : null}
-        </View>
-      ) : null}
+      {!isLargeText && valueColumn}
       {hasChevron ? <Icon name="chevron-right" /> : trailing}
     </>
   );

@@ -13,6 +13,7 @@ export function ListToolbar({ searchBar, children }: { searchBar?: ReactNode; ch
 }
 
 const styles = StyleSheet.create({
-  toolbar: { rowGap: 4, marginBottom: -4 },
-  searchBar: { flexGrow: 1, flexShrink: 1, flexBasis: 320, maxWidth: 480 },
+  // A chip's touch target is taller than its outline, which already separates the lines.
+  toolbar: { rowGap: 0, marginVertical: -4 },
+  searchBar: { flexGrow: 1, flexShrink: 1, flexBasis: 320, maxWidth: 480, marginVertical: 4 },
 });

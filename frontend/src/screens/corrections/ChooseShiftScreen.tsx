@@ -7,14 +7,14 @@ import { Section } from '../../components/layouts/Section';
 import { ListRow } from '../../components/lists/ListRow';
 import { ResponsiveList } from '../../components/lists/ResponsiveList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
 import { useLocalClock } from '../../hooks/useLocalClock';
-import { useShiftText } from '../../hooks/useShiftText';
 
 /** The first step of a request: one of the worker's recent shifts, or a missed one. */
 export function ChooseShiftScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const getShiftText = useShiftText();
+  const format = useFormat();
   const localClock = useLocalClock();
   const items = localClock.data?.entries.filter((entry) => !entry.deletedAt).reverse();
 
@@ -37,8 +37,9 @@ export function ChooseShiftScreen(): ReactElement {
         query={{ ...localClock, data: items && { items } }}
         header={header}
         renderItem={(entry, onPress) => (
-          <ListRow title={entry.projectName} subtitle={getShiftText(entry)} onPress={onPress} />
+          <ListRow title={format.shiftTimes(entry)} subtitle={entry.projectName} onPress={onPress} />
         )}
+        getGroupTitle={(entry) => format.instantDate(entry.clockIn, 'long')}
         onPressItem={({ id }) => navigation.replace('NewCorrectionRequest', { timeEntryId: id })}
         emptyState={{ icon: 'history', title: t('timeFixes.noShiftsTitle'), message: t('timeFixes.noShiftsMessage') }}
       />

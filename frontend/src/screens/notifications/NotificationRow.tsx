@@ -40,9 +40,10 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       pills={
         <>
           {readAt === null && <Pill tone="warning" icon="circle-medium" label={t('notifications.unread')} />}
-          <Pill label={format.dateTime(createdAt)} />
+          <Pill label={format.time(createdAt)} />
         </>
       }
+      trailing={null}
       onPress={onPress}
     />
   );

@@ -9,11 +9,13 @@ import { useSession } from '../../contexts/SessionContext';
 import { useAction } from '../../hooks/useAction';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import { useBadgeCounts } from '../../hooks/useBadgeCounts';
+import { useFormat } from '../../hooks/useFormat';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { notifications, isOffice } = useSession();
   const query = usePagedQuery('/notifications', notificationPageSchema);
   const { notifications: unreadCount = 0 } = useBadgeCounts();
@@ -37,6 +39,7 @@ export function NotificationsScreen(): ReactElement {
         query={query}
         header={header}
         renderItem={(notification, onPress) => <NotificationRow notification={notification} onPress={onPress} />}
+        getGroupTitle={({ createdAt }) => format.instantDate(createdAt, 'long')}
         onPressItem={({ id, path }) => openNotification(path, { ids: [id] })}
         emptyState={{
           icon: 'bell-outline',

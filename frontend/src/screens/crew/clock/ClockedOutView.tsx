@@ -1,8 +1,11 @@
 import type { ClockSnapshot } from '@finish-tally/core/schemas/timeLog';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/basics/AppText';
+import { Icon } from '../../../components/basics/Icon';
 import { Section } from '../../../components/layouts/Section';
+import { Row } from '../../../components/layouts/Stack';
 import { useSession } from '../../../contexts/SessionContext';
 import { useSchedule, useSeenReport } from '../../../hooks/useSchedule';
 import { useToday } from '../../../hooks/useTime';
@@ -32,9 +35,12 @@ export function ClockedOutView({ snapshot }: { snapshot: ClockSnapshot }): React
         disabled={isReadOnly}
         onPress={() => selected && recordTap((clock) => clock.clockIn(selected))}
       />
-      <AppText variant="secondary" align="center" maxFontSizeMultiplier={1.2}>
-        {t('clock.locationNote')}
-      </AppText>
+      <Row gap={4} justify="center">
+        <Icon name="map-marker-outline" size={16} />
+        <AppText variant="secondary" maxFontSizeMultiplier={1.2} style={styles.note}>
+          {t('clock.locationNote')}
+        </AppText>
+      </Row>
     </>
   );
   return (
@@ -45,3 +51,5 @@ export function ClockedOutView({ snapshot }: { snapshot: ClockSnapshot }): React
     </ClockLayout>
   );
 }
+
+const styles = StyleSheet.create({ note: { flexShrink: 1 } });

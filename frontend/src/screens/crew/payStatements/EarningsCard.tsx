@@ -2,10 +2,7 @@ import { formatDuration, formatHourlyRate, formatMoney } from '@finish-tally/cor
 import type { PayFigures, PayLine } from '@finish-tally/core/schemas/payStatement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/basics/AppText';
 import { RowCard } from '../../../components/layouts/Card';
-import { Column } from '../../../components/layouts/Stack';
 import { DetailRow } from '../../../components/lists/DetailRow';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
@@ -32,8 +29,16 @@ export function EarningsCard({ figures, isRateNeeded }: EarningsProps): ReactEle
     return hasSeveralWeeks ? `${format.dateRange(line)} · ${text}` : text;
   }
 
+  const total = (
+    <DetailRow
+      isTotal
+      label={t('common.total')}
+      value={isRateNeeded ? t('common.rateNeeded') : formatMoney(totalCents)}
+      caption={t('payStatement.grossPayNote')}
+    />
+  );
   return (
-    <RowCard>
+    <RowCard footer={total}>
       {lines.map((line) => (
         <ListRow
           key={`${line.from}:${line.type}:${line.rateCents}`}
@@ -49,16 +54,6 @@ export function EarningsCard({ figures, isRateNeeded }: EarningsProps): ReactEle
           value={formatMoney(adjustmentCents)}
         />
       )}
-      <Column gap={0} style={styles.total}>
-        <DetailRow
-          isTotal
-          label={t('common.total')}
-          value={isRateNeeded ? t('common.rateNeeded') : formatMoney(totalCents)}
-        />
-        <AppText variant="secondary">{t('payStatement.grossPayNote')}</AppText>
-      </Column>
     </RowCard>
   );
 }
-
-const styles = StyleSheet.create({ total: { padding: 16 } });

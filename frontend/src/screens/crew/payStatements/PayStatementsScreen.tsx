@@ -30,6 +30,8 @@ export function PayStatementsScreen(): ReactElement {
   const [userId, setUserId] = useState<string>();
   const query = usePagedQuery('/pay-statements', payStatementPageSchema, { params: { userId } });
 
+  const formatPeriod = (statement: PayStatementSummary): string =>
+    format.dateRange(getStatementPeriod(statement), 'withYear');
   const latestStatement = query.data?.items.find(({ voidedAt }) => voidedAt === null);
   const hero = !isOffice && latestStatement && (
     <Figure
@@ -37,18 +39,17 @@ export function PayStatementsScreen(): ReactElement {
       isOnHeader
       label={t('payStatement.latest')}
       value={formatMoney(latestStatement.totalCents)}
-      caption={format.dateRange(getStatementPeriod(latestStatement), 'withYear')}
+      caption={formatPeriod(latestStatement)}
     />
   );
   const issueCommand: Command = { label: t('payRun.open'), icon: 'plus', onPress: () => navigation.navigate('PayRun') };
 
   function renderItem(statement: PayStatementSummary, onPress?: () => void): ReactElement {
-    const dates = format.dateRange(getStatementPeriod(statement), 'withYear');
     return (
       <ListRow
         leading={isOffice ? <Avatar name={statement.userName} /> : <IconTile icon="cash-multiple" />}
-        title={isOffice ? statement.userName : dates}
-        subtitle={isOffice ? dates : getHoursText(statement)}
+        title={isOffice ? statement.userName : formatPeriod(statement)}
+        subtitle={getHoursText(statement)}
         pills={statement.voidedAt && <Pill tone="error" label={t('payStatement.voided')} />}
         value={formatMoney(statement.totalCents)}
         onPress={onPress}
@@ -68,6 +69,7 @@ export function PayStatementsScreen(): ReactElement {
           )
         }
         renderItem={renderItem}
+        getGroupTitle={isOffice ? formatPeriod : undefined}
         columns={columns}
         onPressItem={({ id }) => navigation.navigate('PayStatement', { payStatementId: id })}
         isFiltered={userId !== undefined}

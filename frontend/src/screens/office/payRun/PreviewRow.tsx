@@ -48,7 +48,9 @@ export function PreviewRow({ preview, columns }: PreviewRowProps): ReactElement 
         <ListRow
           {...worker}
           subtitle={getHoursText(preview)}
-          pills={pillLabels.length > 0 && pillLabels.map((label) => <Pill key={label} tone="info" label={label} />)}
+          pills={pillLabels.map((label) => (
+            <Pill key={label} tone="warning" label={label} />
+          ))}
           value={formatPreviewTotal(preview, t)}
           onPress={openPreview}
         />

@@ -4,7 +4,6 @@ import type { Project } from '@finish-tally/core/schemas/project';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/basics/AppText';
 import { Card } from '../../../components/layouts/Card';
 import { Column } from '../../../components/layouts/Stack';
 import { DetailRow } from '../../../components/lists/DetailRow';
@@ -30,15 +29,11 @@ export function ProjectCostCard({ project }: { project: Project }): ReactElement
 
   return (
     <Card>
-      <Column gap={0}>
-        <DetailRow
-          label={t('projects.contract')}
-          value={hasContract ? formatMoney(contractValueCents) : t('projects.noContract')}
-        />
-        {changeOrdersCents !== 0 && (
-          <AppText variant="secondary">{t('projects.contractParts', { parts: contractParts })}</AppText>
-        )}
-      </Column>
+      <DetailRow
+        label={t('projects.contract')}
+        value={hasContract ? formatMoney(contractValueCents) : t('projects.noContract')}
+        caption={changeOrdersCents === 0 ? undefined : t('projects.contractParts', { parts: contractParts })}
+      />
       <CostBar project={project} height={14} />
       <Column gap={8}>
         <DetailRow

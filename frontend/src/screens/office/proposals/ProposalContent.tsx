@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/basics/AppText';
 import { Card, RowCard } from '../../../components/layouts/Card';
 import { Section } from '../../../components/layouts/Section';
+import { DetailRow } from '../../../components/lists/DetailRow';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
 
@@ -19,22 +20,16 @@ export function ProposalContent({ proposal }: { proposal: Proposal }): ReactElem
   const { t } = useTranslation();
   const format = useFormat();
   const { lines, totalCents, notes, validUntil, signedAt } = proposal;
+  const validity =
+    validUntil && !signedAt ? t('proposals.validThrough', { date: format.date(validUntil, 'withYear') }) : undefined;
+  const total = <DetailRow isTotal label={t('common.total')} value={formatMoney(totalCents)} caption={validity} />;
   return (
     <>
       <Section title={t('proposals.lines')}>
-        <RowCard>
+        <RowCard footer={total}>
           {lines.map((line, index) => (
             <LineRow key={index} line={line} />
           ))}
-          <ListRow
-            title={t('common.total')}
-            subtitle={
-              validUntil && !signedAt
-                ? t('proposals.validThrough', { date: format.date(validUntil, 'withYear') })
-                : null
-            }
-            trailing={<AppText variant="figure">{formatMoney(totalCents)}</AppText>}
-          />
         </RowCard>
       </Section>
       {notes !== null && (

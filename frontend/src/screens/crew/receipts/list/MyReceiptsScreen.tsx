@@ -3,7 +3,6 @@ import { receiptPageSchema } from '@finish-tally/core/schemas/receipt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '../../../../components/basics/Figure';
-import { SummaryCard } from '../../../../components/layouts/Card';
 import { Screen } from '../../../../components/layouts/Screen';
 import { ContentList } from '../../../../components/lists/ResponsiveList';
 import { SyncBadge } from '../../../../components/states/SyncBadge';
@@ -16,19 +15,18 @@ export function MyReceiptsScreen(): ReactElement {
   const query = usePendingItems(usePagedQuery('/receipts', receiptPageSchema));
   const owed = useApiQuery('/receipts', receiptPageSchema, { params: { view: 'owed', limit: 1 } }).data;
 
-  const header = owed && owed.totalCents > 0 && (
-    <SummaryCard>
-      <Figure
-        isOnHeader
-        label={t('receipts.owedToYou')}
-        value={formatMoney(owed.totalCents)}
-        caption={t('receipts.paidYourself', { count: owed.totalCount })}
-      />
-    </SummaryCard>
+  const hero = owed && owed.totalCents > 0 && (
+    <Figure
+      isLarge
+      isOnHeader
+      label={t('receipts.owedToYou')}
+      value={formatMoney(owed.totalCents)}
+      caption={t('receipts.paidYourself', { count: owed.totalCount })}
+    />
   );
-  const { content, action } = useReceiptList({ query, header });
+  const { content, action } = useReceiptList({ query });
   return (
-    <Screen title={t('sections.receipts')} accessory={<SyncBadge />} action={action}>
+    <Screen title={t('sections.receipts')} hero={hero} accessory={<SyncBadge />} action={action}>
       <ContentList {...content} />
     </Screen>
   );

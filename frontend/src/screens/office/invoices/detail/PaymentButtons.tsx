@@ -26,7 +26,7 @@ export function PaymentButtons({ invoice }: { invoice: Invoice }): ReactElement 
         onPress={markPaid.run}
       />
       <Button
-        variant="tonal"
+        variant="outlined"
         label={t(`invoices.${kind}.record`)}
         disabled={isReadOnly}
         onPress={() => navigation.navigate('NewInvoicePayment', { invoiceId: invoice.id })}

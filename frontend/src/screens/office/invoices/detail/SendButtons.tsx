@@ -1,8 +1,9 @@
 import { invoiceSchema, type Invoice } from '@finish-tally/core/schemas/invoice';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/basics/Button';
-import { ResponsiveColumns } from '../../../../components/layouts/ResponsiveColumns';
+import { ActionTile } from '../../../../components/basics/ActionTile';
+import { Button, type Command } from '../../../../components/basics/Button';
+import { Row } from '../../../../components/layouts/Stack';
 import { EmailSheet } from '../../../../components/modals/EmailSheet';
 import { useSession } from '../../../../contexts/SessionContext';
 import { useAction } from '../../../../hooks/useAction';
@@ -28,39 +29,34 @@ export function SendButtons({ invoice }: { invoice: Invoice }): ReactElement {
     onSuccess: () => sharePdf.run(),
   });
 
-  const emailButton = (
-    <Button
-      variant={isDraft ? 'primary' : 'outlined'}
-      icon="email-outline"
-      label={t(invoice.mailDeliveries.length > 0 ? 'invoices.resend' : 'invoices.sendEmail')}
-      disabled={isReadOnly}
-      onPress={() => setIsEmailing(true)}
-    />
-  );
+  const emailCommand = {
+    icon: 'email-outline',
+    label: t(invoice.mailDeliveries.length > 0 ? 'invoices.resend' : 'invoices.sendEmail'),
+    disabled: isReadOnly,
+    onPress: () => setIsEmailing(true),
+  } satisfies Command;
   return (
     <>
-      {isDraft && emailButton}
-      <ResponsiveColumns minColumnWidth={150}>
+      {isDraft && <Button {...emailCommand} />}
+      <Row align="stretch">
         {isDraft ? (
-          <Button
-            variant="outlined"
+          <ActionTile
             icon="eye-outline"
             label={t('invoices.preview')}
             isLoading={previewPdf.isPending}
             onPress={previewPdf.run}
           />
         ) : (
-          emailButton
+          <ActionTile {...emailCommand} />
         )}
-        <Button
-          variant="outlined"
+        <ActionTile
           icon="file-pdf-box"
           label={t(useIsDesktop() ? 'invoices.downloadPdf' : 'invoices.sharePdf')}
           disabled={isDraft && isReadOnly}
           isLoading={sendAndShare.isPending || sharePdf.isPending}
           onPress={isDraft ? sendAndShare.run : sharePdf.run}
         />
-      </ResponsiveColumns>
+      </Row>
       {isEmailing && (
         <EmailSheet
           title={t('invoices.emailTitle', { number: invoice.number })}
