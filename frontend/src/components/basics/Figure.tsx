@@ -26,6 +26,8 @@ export const Figure = memo(function Figure({
   valueColor,
 }: FigureProps): ReactElement {
   const color = isOnHeader ? 'onHeader' : undefined;
+  // A header does not scroll, so its text must leave room for the content.
+  const maxFontScale = isOnHeader ? 1.3 : 2;
   return (
     <View
       accessible
@@ -33,14 +35,14 @@ export const Figure = memo(function Figure({
       aria-label={[`${label}: ${value}`, caption].filter(Boolean).join('. ')}
       style={styles.figure}
     >
-      <AppText variant="secondary" color={color} align={align}>
+      <AppText variant="secondary" color={color} align={align} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </AppText>
       <AppText variant={isLarge ? 'display' : 'figure'} color={color ?? valueColor} align={align}>
         {value}
       </AppText>
       {caption ? (
-        <AppText variant="secondary" color={color} align={align}>
+        <AppText variant="secondary" color={color} align={align} maxFontSizeMultiplier={maxFontScale}>
           {caption}
         </AppText>
       ) : null}

@@ -6,6 +6,7 @@ import { SCREEN_PADDING } from '../../constants/layout';
 import { ScreenLayoutContext } from '../../contexts/ScreenLayoutContext';
 import { createThemedStyles } from '../../hooks/useColors';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
+import { createFooterStyle } from '../layouts/createFooterStyle';
 
 /** Room under the focused field for its error message. */
 const FIELD_CLEARANCE = 48;
@@ -43,6 +44,6 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
   // On a desktop the footer follows a short form instead of sitting at the bottom of the window.
   desktopContainer: { flexShrink: 1 },
-  fields: { gap: 12, paddingBottom: SCREEN_PADDING / 2 },
-  footer: { flexGrow: 0, gap: 8, paddingTop: 8, backgroundColor: colors.background },
+  fields: { gap: 12, paddingBottom: SCREEN_PADDING },
+  footer: { ...createFooterStyle(colors), flexGrow: 0 },
 }));

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { Button } from '../basics/Button';
+import { ButtonGroup } from '../layouts/ButtonGroup';
 import { Screen, type ScreenProps } from '../layouts/Screen';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { Notice } from '../states/Notice';
@@ -72,12 +73,14 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
       ) : (
         <ErrorNotice error={submission.error} />
       )}
-      <Button
-        label={submitLabel ?? t('common.save')}
-        isLoading={submission.isPending}
-        disabled={isDisabled}
-        onPress={submitForm}
-      />
+      <ButtonGroup>
+        <Button
+          label={submitLabel ?? t('common.save')}
+          isLoading={submission.isPending}
+          disabled={isDisabled}
+          onPress={submitForm}
+        />
+      </ButtonGroup>
     </>
   );
   return (

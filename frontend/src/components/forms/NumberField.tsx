@@ -78,7 +78,7 @@ export function NumberField<Values extends FieldValues, Output>({
         value={text}
         onChangeText={changeText}
         onBlur={finishEditing}
-        error={fieldState.invalid}
+        hasError={fieldState.invalid}
         accessory={canBeNegative ? signButton : unit}
       />
     </FieldFrame>

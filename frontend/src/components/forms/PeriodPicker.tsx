@@ -44,6 +44,7 @@ export function PeriodPicker(props: PeriodChoiceProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   stepper: {
     maxWidth: '100%',
+    marginVertical: 4,
     borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
     borderColor: colors.divider,

@@ -1,42 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { FONT_FAMILIES } from '../../constants/fonts';
+import { Keyboard, StyleSheet } from 'react-native';
 import { CONTROL_RADIUS } from '../../constants/layout';
-import { createThemedStyles } from '../../hooks/useColors';
 import { AppText } from '../basics/AppText';
 import { Icon, type IconName } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { Touchable } from '../basics/Touchable';
-
-interface InputOutlineProps {
-  /** Drawn on the top edge. */
-  label?: string;
-  hasError?: boolean;
-  children: ReactNode;
-}
-
-/** The outline of an OutlinedInput, around a control that is not a text input. */
-export function InputOutline({ label, hasError, children }: InputOutlineProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[styles.outline, hasError && styles.errorOutline]}>
-      {children}
-      {label ? (
-        <AppText
-          aria-hidden
-          variant="caption"
-          color={hasError ? 'error' : 'mutedText'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-      ) : null}
-    </View>
-  );
-}
+import { InputOutline } from './InputOutline';
 
 interface PickerInputProps {
   label: string;
@@ -60,7 +30,6 @@ export function PickerInput({
   onClear,
 }: PickerInputProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -68,7 +37,7 @@ export function PickerInput({
   }
 
   return (
-    <InputOutline label={text && label} hasError={hasError}>
+    <InputOutline label={text && label} hasError={hasError} disabled={disabled}>
       <Touchable
         aria-label={text ? `${label}: ${text}` : label}
         disabled={disabled}
@@ -85,26 +54,7 @@ export function PickerInput({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  outline: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: 6,
-    borderWidth: 1,
-    borderRadius: CONTROL_RADIUS,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  errorOutline: { borderWidth: 2, borderColor: colors.error },
-  label: {
-    position: 'absolute',
-    top: -9,
-    left: 10,
-    maxWidth: '90%',
-    paddingHorizontal: 5,
-    fontFamily: FONT_FAMILIES.regular,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   button: {
     flex: 1,
     minHeight: 50,
@@ -117,4 +67,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CONTROL_RADIUS,
   },
   text: { flex: 1 },
-}));
+});

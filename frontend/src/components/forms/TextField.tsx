@@ -48,7 +48,7 @@ export function TextField<Values extends FieldValues, Output>({
         value={value ?? ''}
         onChangeText={onChange}
         onBlur={onBlur}
-        error={fieldState.invalid}
+        hasError={fieldState.invalid}
         secureTextEntry={isPassword && !isRevealed}
         accessory={
           isPassword && (

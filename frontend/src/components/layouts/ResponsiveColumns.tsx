@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { Row } from './Stack';
 
 interface ResponsiveColumnsProps {
@@ -11,7 +12,7 @@ interface ResponsiveColumnsProps {
 /** Gives each child an equal column, and stacks them where they would be narrower than `minColumnWidth`. */
 export function ResponsiveColumns({ minColumnWidth = 360, children }: ResponsiveColumnsProps): ReactElement {
   return (
-    <Row wrap align="flex-start">
+    <Row wrap gap={useIsDesktop() ? 16 : 12} align="flex-start">
       {Children.map(
         children,
         (child) => child && <View style={[styles.column, { flexBasis: minColumnWidth }]}>{child}</View>,

@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: MIN_TOUCH_SIZE / 2,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
+    outlineColor: colors.primary,
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,

@@ -8,6 +8,7 @@ import { FeedbackContext, type Confirmation, type Feedback } from '../../context
 import { useIsDesktop } from '../../hooks/useIsDesktop';
 import { AppText } from '../basics/AppText';
 import { Button } from '../basics/Button';
+import { ButtonGroup } from '../layouts/ButtonGroup';
 import { Sheet } from './Sheet';
 
 const MIN_SNACKBAR_DURATION_MS = 3000;
@@ -29,8 +30,14 @@ function ConfirmationSheet({
   return (
     <Sheet title={title} onClose={() => onAnswer(false)}>
       <AppText color="mutedText">{message}</AppText>
-      <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={() => onAnswer(true)} />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="outlined" onPress={() => onAnswer(false)} />
+      <ButtonGroup>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="outlined" onPress={() => onAnswer(false)} />
+      </ButtonGroup>
     </Sheet>
   );
 }

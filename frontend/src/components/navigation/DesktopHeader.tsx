@@ -24,7 +24,7 @@ export function DesktopHeader({
   const { top } = useSafeAreaInsets();
 
   return (
-    <Column style={[styles.header, { marginTop: top }]}>
+    <Column gap={16} style={[styles.header, { marginTop: top }]}>
       <Row wrap style={styles.bar}>
         <Row gap={4} style={styles.heading}>
           {!isSection && (
@@ -45,7 +45,7 @@ export function DesktopHeader({
 
 const styles = StyleSheet.create({
   header: { paddingTop: 24, paddingBottom: 12 },
-  bar: { minHeight: 52 },
+  bar: { minHeight: 52, alignContent: 'center' },
   heading: { flexGrow: 1, flexBasis: 200 },
   title: { flex: 1 },
   hero: { paddingHorizontal: 24 },

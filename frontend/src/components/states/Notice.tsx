@@ -7,7 +7,7 @@ import { useColors } from '../../hooks/useColors';
 import { AppText } from '../basics/AppText';
 import { Button, type Command } from '../basics/Button';
 import { Icon, type IconName } from '../basics/Icon';
-import { Column, Row } from '../layouts/Stack';
+import { Row } from '../layouts/Stack';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -29,8 +29,8 @@ interface NoticeProps {
 export function Notice({ tone, icon = TONE_ICONS[tone], title, message, actions = [] }: NoticeProps): ReactElement {
   const { background, foreground } = TONE_COLORS[tone];
   return (
-    <Column gap={8} style={[styles.notice, { backgroundColor: useColors()[background] }]}>
-      <Row>
+    <Row wrap gap={8} style={[styles.notice, { backgroundColor: useColors()[background] }]}>
+      <Row style={styles.content}>
         <Icon name={icon} color={foreground} />
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
@@ -44,18 +44,21 @@ export function Notice({ tone, icon = TONE_ICONS[tone], title, message, actions 
         </AppText>
       </Row>
       {actions.length > 0 && (
-        <Row wrap gap={8}>
+        <Row wrap gap={8} style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} variant="outlined" style={styles.action} {...action} />
           ))}
         </Row>
       )}
-    </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: CONTROL_RADIUS },
+  // The actions keep their own width beside the message, and fill a line when they wrap under it.
+  content: { flexGrow: 1000, flexShrink: 1, flexBasis: 360 },
+  actions: { flexGrow: 1, maxWidth: '100%' },
   message: { flex: 1 },
   title: { fontFamily: FONT_FAMILIES.bold },
   action: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },

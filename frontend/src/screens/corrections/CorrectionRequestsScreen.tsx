@@ -8,6 +8,7 @@ import { Screen } from '../../components/layouts/Screen';
 import { ChoiceChips } from '../../components/lists/ChoiceChips';
 import { ListRow } from '../../components/lists/ListRow';
 import { ListToolbar } from '../../components/lists/ListToolbar';
+import { PersonCell } from '../../components/lists/PersonCell';
 import { ResponsiveList } from '../../components/lists/ResponsiveList';
 import type { TableColumn } from '../../components/lists/Table';
 import { useSession } from '../../contexts/SessionContext';
@@ -51,7 +52,7 @@ function useCorrectionColumns(): TableColumn<CorrectionRequest>[] {
   const { t } = useTranslation();
   const getShiftText = useShiftText();
   return [
-    { title: t('common.worker'), flex: 1.4, isStrong: true, renderCell: ({ userName }) => userName },
+    { title: t('common.worker'), flex: 1.8, renderCell: ({ userName }) => <PersonCell name={userName} /> },
     { title: t('common.project'), flex: 1.6, renderCell: ({ projectName }) => projectName },
     { title: t('timeLog.shift'), flex: 2.4, renderCell: getShiftText },
     { title: t('common.hours'), flex: 0.8, align: 'right', renderCell: formatRequestDuration },

@@ -89,7 +89,11 @@ export function ContinuationSheet({ rows, renderInput }: ContinuationSheetProps)
 
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal contentContainerStyle={[styles.scrollContent, { minWidth: getMinTableWidth(rows) }]}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        contentContainerStyle={[styles.scrollContent, { minWidth: getMinTableWidth(rows) }]}
+      >
         <View role="table" aria-label={t('payApplications.continuationSheet')} style={styles.table}>
           <SheetRow
             isHeader

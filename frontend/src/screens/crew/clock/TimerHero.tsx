@@ -62,4 +62,7 @@ export function TimerHero({ snapshot, since, status }: TimerHeroProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ timer: { marginTop: 4, fontVariant: ['tabular-nums'] }, seconds: { fontSize: 34 } });
+const styles = StyleSheet.create({
+  timer: { marginTop: 4, fontVariant: ['tabular-nums'] },
+  seconds: { fontSize: 34, opacity: 0.8 },
+});

@@ -4,6 +4,7 @@ import type { PayDurations } from '@finish-tally/core/pricing/pricingTypes';
 import type { PayStatementSummary } from '@finish-tally/core/schemas/payStatement';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components/basics/Pill';
+import { PersonCell } from '../../../components/lists/PersonCell';
 import type { TableColumn } from '../../../components/lists/Table';
 import { useSession } from '../../../contexts/SessionContext';
 import { useFormat } from '../../../hooks/useFormat';
@@ -50,5 +51,8 @@ export function usePayStatementColumns(): TableColumn<PayStatementSummary>[] {
     },
   ];
   if (!isOffice) return columns;
-  return [{ title: t('common.worker'), flex: 1.8, isStrong: true, renderCell: ({ userName }) => userName }, ...columns];
+  return [
+    { title: t('common.worker'), flex: 1.8, renderCell: ({ userName }) => <PersonCell name={userName} /> },
+    ...columns,
+  ];
 }

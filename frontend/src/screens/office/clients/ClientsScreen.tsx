@@ -6,6 +6,7 @@ import { Avatar } from '../../../components/basics/Avatar';
 import { Screen } from '../../../components/layouts/Screen';
 import { ListRow } from '../../../components/lists/ListRow';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
+import { PersonCell } from '../../../components/lists/PersonCell';
 import { ResponsiveList } from '../../../components/lists/ResponsiveList';
 import { SearchBar } from '../../../components/lists/SearchBar';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -42,7 +43,7 @@ export function ClientsScreen(): ReactElement {
           <ListRow leading={<Avatar name={name} />} title={name} subtitle={phone ?? email} onPress={onPress} />
         )}
         columns={[
-          { title: t('common.name'), flex: 1.3, isStrong: true, renderCell: ({ name }) => name },
+          { title: t('common.name'), flex: 1.6, renderCell: ({ name }) => <PersonCell name={name} /> },
           { title: t('common.email'), flex: 1.7, renderCell: ({ email }) => email ?? '—' },
           { title: t('common.phone'), renderCell: ({ phone }) => phone ?? '—' },
           { title: t('common.address'), flex: 1.7, renderCell: ({ address }) => address ?? '—' },

@@ -2,6 +2,7 @@ import { userSchema, type User } from '@finish-tally/core/schemas/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/basics/Button';
+import { ButtonGroup } from '../../../components/layouts/ButtonGroup';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 
@@ -24,13 +25,15 @@ export function ActivationButton({ user: { id, name, active } }: { user: User })
 
   const action = active ? deactivation : reactivation;
   return (
-    <Button
-      variant={active ? 'destructive' : 'tonal'}
-      icon={active ? 'account-off-outline' : 'account-check-outline'}
-      label={t(active ? 'crew.deactivate' : 'crew.reactivate')}
-      disabled={isReadOnly}
-      isLoading={action.isPending}
-      onPress={action.run}
-    />
+    <ButtonGroup>
+      <Button
+        variant={active ? 'destructive' : 'tonal'}
+        icon={active ? 'account-off-outline' : 'account-check-outline'}
+        label={t(active ? 'crew.deactivate' : 'crew.reactivate')}
+        disabled={isReadOnly}
+        isLoading={action.isPending}
+        onPress={action.run}
+      />
+    </ButtonGroup>
   );
 }

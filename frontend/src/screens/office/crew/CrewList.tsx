@@ -4,13 +4,11 @@ import type { User } from '@finish-tally/core/schemas/user';
 import { sortBy } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/basics/AppText';
 import { Avatar } from '../../../components/basics/Avatar';
-import { Row } from '../../../components/layouts/Stack';
 import { ChoiceChips } from '../../../components/lists/ChoiceChips';
 import { ListRow } from '../../../components/lists/ListRow';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
+import { PersonCell } from '../../../components/lists/PersonCell';
 import { ResponsiveList } from '../../../components/lists/ResponsiveList';
 import type { TableColumn } from '../../../components/lists/Table';
 import type { EmptyStateProps } from '../../../components/states/EmptyState';
@@ -25,14 +23,7 @@ function useCrewColumns(getRateText: (user: User) => string | undefined): TableC
     {
       title: t('common.name'),
       flex: 2,
-      renderCell: ({ name }) => (
-        <Row style={styles.nameCell}>
-          <Avatar name={name} />
-          <AppText variant="strong" style={styles.name}>
-            {name}
-          </AppText>
-        </Row>
-      ),
+      renderCell: ({ name }) => <PersonCell name={name} />,
     },
     { title: t('common.email'), flex: 2, renderCell: ({ email }) => email },
     { title: t('common.status'), renderCell: (user) => <UserStatusPill user={user} /> },
@@ -92,5 +83,3 @@ export function CrewList({ query }: { query: QueryState<Page<User>> }): ReactEle
     />
   );
 }
-
-const styles = StyleSheet.create({ nameCell: { maxWidth: '100%' }, name: { flexShrink: 1 } });

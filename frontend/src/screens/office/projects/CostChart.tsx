@@ -8,7 +8,7 @@ import { Column, Row } from '../../../components/layouts/Stack';
 import { createThemedStyles } from '../../../hooks/useColors';
 import { useFormat } from '../../../hooks/useFormat';
 
-const CHART_HEIGHT = 96;
+const CHART_HEIGHT = 148;
 
 export function getTotalCents(week: CostWeek): number {
   return week.laborCents + week.materialsCents;

@@ -34,11 +34,11 @@ function ProjectDetail({ project, activeTab }: { project: Project; activeTab: st
     <>
       <UnpricedNotice unpricedMs={project.unpricedMs} />
       <ResponsiveColumns>
-        <ProjectCostCard project={project} />
         <Column>
+          <ProjectCostCard project={project} />
           <ProjectBillingCard project={project} />
-          <CostChartCard project={project} />
         </Column>
+        <CostChartCard project={project} />
       </ResponsiveColumns>
       <Tabs
         label={t('common.project')}

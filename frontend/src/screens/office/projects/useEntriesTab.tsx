@@ -9,7 +9,6 @@ import { LIVE_REFETCH_INTERVAL_MS, usePagedQuery } from '../../../hooks/useApiQu
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLaborCostText } from '../../../hooks/useLaborCostText';
-import { useShiftText } from '../../../hooks/useShiftText';
 import type { ProjectTab, ProjectTabOptions } from './projectTab';
 
 const TAB_NAME = 'entries';
@@ -18,7 +17,6 @@ export function useEntriesTab({ project, activeTab }: ProjectTabOptions): Projec
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const getShiftText = useShiftText();
   const getCostText = useLaborCostText();
   const query = usePagedQuery('/time-entries', timeEntryPageSchema, {
     params: { projectId: project.id },
@@ -31,13 +29,14 @@ export function useEntriesTab({ project, activeTab }: ProjectTabOptions): Projec
     renderItem: (entry, onPress) => (
       <ListRow
         title={entry.userName}
-        subtitle={getShiftText(entry)}
+        subtitle={format.shiftTimes(entry)}
         pills={<EntryFlags entry={entry} />}
         value={getCostText(entry)}
         valueCaption={formatDuration(entry.durationMs)}
         onPress={onPress}
       />
     ),
+    getGroupTitle: (entry) => format.instantDate(entry.clockIn, 'long'),
     columns: [
       { title: t('common.worker'), flex: 1.4, isStrong: true, renderCell: (entry) => entry.userName },
       { title: t('common.date'), renderCell: (entry) => format.instantDate(entry.clockIn) },

@@ -9,6 +9,7 @@ import { Fieldset } from '../../../components/forms/Fieldset';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SelectField } from '../../../components/forms/SelectField';
 import { ResponsiveColumns } from '../../../components/layouts/ResponsiveColumns';
+import { ButtonGroup } from '../../../components/layouts/ButtonGroup';
 import { LoadingScreen } from '../../../components/states/LoadingScreen';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAction } from '../../../hooks/useAction';
@@ -43,14 +44,16 @@ function RemoveAssignmentButton({ assignment, onRemoved }: RemoveAssignmentButto
   });
 
   return (
-    <Button
-      variant="destructive"
-      icon="calendar-remove-outline"
-      label={t('schedule.remove')}
-      disabled={isReadOnly}
-      isLoading={removal.isPending}
-      onPress={removal.run}
-    />
+    <ButtonGroup>
+      <Button
+        variant="destructive"
+        icon="calendar-remove-outline"
+        label={t('schedule.remove')}
+        disabled={isReadOnly}
+        isLoading={removal.isPending}
+        onPress={removal.run}
+      />
+    </ButtonGroup>
   );
 }
 

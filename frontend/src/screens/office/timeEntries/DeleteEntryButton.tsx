@@ -2,6 +2,7 @@ import type { TimeEntry } from '@finish-tally/core/schemas/timeEntry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/basics/Button';
+import { ButtonGroup } from '../../../components/layouts/ButtonGroup';
 import { useSession } from '../../../contexts/SessionContext';
 import { useAction } from '../../../hooks/useAction';
 
@@ -18,13 +19,15 @@ export function DeleteEntryButton({ entry }: { entry: TimeEntry }): ReactElement
     successMessage: t('timeEntry.wasRemoved'),
   });
   return (
-    <Button
-      variant="destructive"
-      icon="trash-can-outline"
-      label={t('timeEntry.remove')}
-      disabled={isReadOnly}
-      isLoading={deletion.isPending}
-      onPress={deletion.run}
-    />
+    <ButtonGroup>
+      <Button
+        variant="destructive"
+        icon="trash-can-outline"
+        label={t('timeEntry.remove')}
+        disabled={isReadOnly}
+        isLoading={deletion.isPending}
+        onPress={deletion.run}
+      />
+    </ButtonGroup>
   );
 }
