@@ -1,7 +1,8 @@
+// Must come first: zod reads its configuration when a schema is created.
+import './src/configureZod';
 import type { Appearance } from '@finish-tally/frontend/src/AppRoot';
 import { createApp } from '@finish-tally/frontend/src/createApp';
 import { registerRootComponent } from 'expo';
-import { z } from 'zod';
 import { payApplicationRoutes } from './src/routes/payApplicationRoutes';
 import { payrollRoutes } from './src/routes/payrollRoutes';
 import { createBrowserServices } from './src/services/createBrowserServices';
@@ -21,9 +22,6 @@ function guardPageUnload(): () => void {
   window.addEventListener('beforeunload', requestPrompt);
   return () => window.removeEventListener('beforeunload', requestPrompt);
 }
-
-// The content security policy forbids `new Function`, with which zod compiles schemas.
-z.config({ jitless: true });
 
 const services = createBrowserServices(window.location.origin, { kind: 'cookie', openSignInPage });
 const app = createApp(services, {

@@ -83,6 +83,13 @@ describe('Gusto', () => {
       expect((await getPreviewRow()).adjustmentCents).toBe(2000);
     });
 
+    it('refuses a longer period, whose hours would repeat the adjustment', async () => {
+      await expect(company.owner.get('/exports/gusto', { ...WEEK, from: '2026-12-28' })).rejects.toMatchObject({
+        code: 'gusto_export_blocked',
+        details: { blockers: [{ type: 'period_overlap' }] },
+      });
+    });
+
     it('reports the adjustment that the period’s statement carries', async () => {
       await issueStatement(company);
 

@@ -23,6 +23,7 @@ export function assertPlanAllows(request: Request, actor: Actor): void {
   if (actor.company.planStatus !== 'lapsed' || isReadRequest(request)) return;
 
   const routeName = getRouteName(request);
-  if (ROUTES_OPEN_WHEN_LAPSED.has(routeName) || routeName.startsWith('POST /account/')) return;
+  const isQueuedDiscard = routeName === 'DELETE /receipts/:id' && request.query.capturedAt !== undefined;
+  if (ROUTES_OPEN_WHEN_LAPSED.has(routeName) || isQueuedDiscard || routeName.startsWith('POST /account/')) return;
   throw new ForbiddenError('plan_lapsed', `${routeName} is refused while planStatus is lapsed`);
 }

@@ -1,6 +1,7 @@
 import { enqueueJob } from '@finish-tally/backend/jobs/enqueueJob';
 import { describe, expect, it } from 'vitest';
 import { clockIn, createCompany, createOfficeUser, createOwner, createProject } from '../../support/fixtures';
+import { addReceipt } from '../../support/receiptFixtures';
 import { setUpTestServer, waitForMail, waitUntil } from '../../support/setUpTestServer';
 import { toInstant } from '../../support/testTime';
 import { createWebsiteClient } from '../../support/websiteFixtures';
@@ -161,4 +162,14 @@ describe('the trial reminder', () => {
 
     expect(await runReminderTask(owner, '2027-02-04 09:05')).toEqual([]);
   });
+});
+
+it('accepts the discard of a receipt that a phone queued before the plan lapsed', async () => {
+  const company = await createCompany(server);
+  const { id } = await addReceipt(company);
+  server.setNow(TRIAL_END);
+
+  await company.worker.delete(`/receipts/${id}?capturedAt=${toInstant('2027-01-08 18:00')}`);
+
+  expect((await company.owner.get('/receipts')).items).toEqual([]);
 });

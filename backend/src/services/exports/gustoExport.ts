@@ -9,7 +9,7 @@ import type { DataColumn } from '../../documents/dataTable';
 import type { Download } from '../../documents/Download';
 import { ConflictError } from '../../errors';
 import type { Actor } from '../auth/Actor';
-import { calculateAdjustments } from '../payStatements/adjustments';
+import { calculateAdjustments, listRepricedUserIds } from '../payStatements/adjustments';
 import { previewPayStatements } from '../payStatements/previewPayStatements';
 
 const COLUMNS = [
@@ -51,9 +51,12 @@ async function sumReimbursements(
   return keyBy(rows, ({ userId }) => userId);
 }
 
-/** The file has no rates, so a missing one matters only where it would falsify an adjustment. */
-function blocksExport({ type }: PayProblem, hasStatements: boolean): boolean {
-  return type === 'open_entry' || type === 'needs_review' || (type === 'rate_needed' && hasStatements);
+function blocksExport({ type }: PayProblem, hasStatements: boolean, isRepriced: boolean): boolean {
+  // The file has no rates, so a missing one matters only where it would falsify an adjustment.
+  if (type === 'rate_needed') return hasStatements;
+  // A change under a statement with other dates would be paid twice: in these hours, and as an adjustment.
+  if (type === 'period_overlap') return isRepriced;
+  return type === 'open_entry' || type === 'needs_review';
 }
 
 function hasContent(row: GustoRow): boolean {
@@ -67,7 +70,9 @@ export async function listGustoRows(database: Knex, actor: Actor, period: DateRa
   const users = await database('users').where({ companyId: actor.companyId }).orderByRaw('lower(name)');
   const previews = await previewPayStatements(database, actor, period, users);
   const reimbursements = await sumReimbursements(database, actor.companyId, period);
-  const adjustments = await calculateAdjustments(database, { userIds: users.map(({ id }) => id), before: period.from });
+  const userIds = users.map(({ id }) => id);
+  const adjustments = await calculateAdjustments(database, { userIds, before: period.from });
+  const repricedUserIds = await listRepricedUserIds(database, userIds, period);
   const statementIds = compact(previews.map(({ issuedStatement }) => issuedStatement?.id));
   const statements = keyBy(await database('payStatements').whereIn('id', statementIds), ({ userId }) => userId);
 
@@ -86,7 +91,9 @@ export async function listGustoRows(database: Knex, actor: Actor, period: DateRa
       hasRateChange: uniq(compact(lines.map((line) => line.rateCents))).length > 1,
       supplementCents: sumBy(lines, (line) => (line.type === 'overtimeSupplement' ? line.amountCents : 0)),
       adjustmentCents: statement?.adjustmentCents ?? adjustments.get(user.id) ?? 0,
-      blockers: preview.blockers.filter((blocker) => blocksExport(blocker, adjustments.has(user.id))),
+      blockers: preview.blockers.filter((blocker) =>
+        blocksExport(blocker, adjustments.has(user.id), !statement && repricedUserIds.includes(user.id)),
+      ),
     };
   });
   return rows.filter(hasContent);
