@@ -7,12 +7,12 @@ import { DateTimeField } from '@finish-tally/frontend/src/components/forms/DateT
 import { Fieldset } from '@finish-tally/frontend/src/components/forms/Fieldset';
 import { FormScreen } from '@finish-tally/frontend/src/components/forms/FormScreen';
 import { DetailRow } from '@finish-tally/frontend/src/components/lists/DetailRow';
+import { InvoiceTotals } from '@finish-tally/frontend/src/components/lists/InvoiceTotals';
 import { LoadingScreen } from '@finish-tally/frontend/src/components/states/LoadingScreen';
 import { useSession } from '@finish-tally/frontend/src/contexts/SessionContext';
 import { useApiQuery } from '@finish-tally/frontend/src/hooks/useApiQuery';
 import { useSchemaForm } from '@finish-tally/frontend/src/hooks/useSchemaForm';
 import { useToday } from '@finish-tally/frontend/src/hooks/useTime';
-import { InvoiceTotals } from '@finish-tally/frontend/src/screens/office/invoices/InvoiceTotals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayApplicationParams } from './payApplicationNavigation';

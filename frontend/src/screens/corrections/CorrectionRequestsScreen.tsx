@@ -15,9 +15,9 @@ import { useSession } from '../../contexts/SessionContext';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useRequestCorrectionCommand } from '../../hooks/useRequestCorrectionCommand';
 import { useShiftText } from '../../hooks/useShiftText';
 import { CorrectionStatusPill } from './CorrectionStatusPill';
-import { useRequestCorrectionCommand } from './useRequestCorrectionCommand';
 
 const STATUS_FILTERS = ['pending', 'all'] as const;
 type StatusFilter = (typeof STATUS_FILTERS)[number];

@@ -8,6 +8,7 @@ import type { Command } from '../../../components/basics/Button';
 import { Figure } from '../../../components/basics/Figure';
 import { Screen } from '../../../components/layouts/Screen';
 import { MailDeliveryList } from '../../../components/lists/MailDeliveryList';
+import { PayBreakdown } from '../../../components/payroll/PayBreakdown';
 import { Notice } from '../../../components/states/Notice';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { useSession } from '../../../contexts/SessionContext';
@@ -17,7 +18,6 @@ import { useAppNavigation, useRouteParams } from '../../../hooks/useAppNavigatio
 import { useFileAction } from '../../../hooks/useFileAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMarkNotificationsRead } from '../../../hooks/useUnreadNotifications';
-import { PayBreakdown } from './PayBreakdown';
 
 function useStatementMenu(path: string, statement?: PayStatement): Command[] {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { useSession } from '../../../contexts/SessionContext';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormat } from '../../../hooks/useFormat';
-import { usePayHoursText } from './usePayHoursText';
+import { usePayHoursText } from '../../../hooks/usePayHoursText';
 import { usePayStatementColumns } from './usePayStatementColumns';
 
 export function PayStatementsScreen(): ReactElement {

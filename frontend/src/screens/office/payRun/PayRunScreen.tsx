@@ -7,6 +7,8 @@ import { Screen } from '../../../components/layouts/Screen';
 import { ScrollContent } from '../../../components/layouts/ScrollContent';
 import { ListToolbar } from '../../../components/lists/ListToolbar';
 import { WorkerFilterChip } from '../../../components/lists/WorkerFilterChip';
+import { PayBreakdown } from '../../../components/payroll/PayBreakdown';
+import { PayProblemLinks } from '../../../components/payroll/PayProblemLinks';
 import { Notice } from '../../../components/states/Notice';
 import { QueryPlaceholder } from '../../../components/states/QueryContent';
 import { StaleDataNotice } from '../../../components/states/StaleDataNotice';
@@ -14,9 +16,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useIsDesktop } from '../../../hooks/useIsDesktop';
 import { usePeriodParams } from '../../../hooks/usePeriodParams';
 import { useToday } from '../../../hooks/useTime';
-import { PayBreakdown } from '../../crew/payStatements/PayBreakdown';
 import { IssueControls } from './IssueControls';
-import { PayProblemLinks } from './PayProblemLinks';
 import { PayRunList } from './PayRunList';
 import { getPreviewStatus, isRateNeeded } from './previewStatus';
 

@@ -10,9 +10,9 @@ import { Pill } from '../../../components/basics/Pill';
 import { Column } from '../../../components/layouts/Stack';
 import { ListRow } from '../../../components/lists/ListRow';
 import { TableRow, type TableColumn } from '../../../components/lists/Table';
+import { PayProblemLinks } from '../../../components/payroll/PayProblemLinks';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { usePayHoursText } from '../../crew/payStatements/usePayHoursText';
-import { PayProblemLinks } from './PayProblemLinks';
+import { usePayHoursText } from '../../../hooks/usePayHoursText';
 import { formatPreviewTotal, hasKnownAdjustment } from './previewStatus';
 
 interface PreviewRowProps {

@@ -2,8 +2,8 @@ import { formatDuration, formatMoney } from '@finish-tally/core/formatting';
 import type { Invoice, InvoiceLine } from '@finish-tally/core/schemas/invoice';
 import type { ReactElement } from 'react';
 import { RowCard } from '../../../../components/layouts/Card';
+import { InvoiceTotals } from '../../../../components/lists/InvoiceTotals';
 import { ListRow } from '../../../../components/lists/ListRow';
-import { InvoiceTotals } from '../InvoiceTotals';
 
 function LineRow({ description, durationMs, billRateCents, amountCents }: InvoiceLine): ReactElement {
   const isLabor = durationMs !== undefined && billRateCents !== undefined;

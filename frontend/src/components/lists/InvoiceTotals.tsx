@@ -2,8 +2,8 @@ import type { InvoiceAmounts } from '@finish-tally/core/billing/invoiceAmounts';
 import { formatMoney, formatNumber } from '@finish-tally/core/formatting';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../../components/layouts/Stack';
-import { DetailRow } from '../../../components/lists/DetailRow';
+import { Column } from '../layouts/Stack';
+import { DetailRow } from './DetailRow';
 
 export function InvoiceTotals({ amounts }: { amounts: InvoiceAmounts }): ReactElement {
   const { t } = useTranslation();

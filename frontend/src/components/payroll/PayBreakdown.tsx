@@ -3,14 +3,14 @@ import type { PayShift } from '@finish-tally/core/schemas/payStatement';
 import { groupBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '../../../components/basics/Figure';
-import { Pill } from '../../../components/basics/Pill';
-import { Card } from '../../../components/layouts/Card';
-import { DateCard } from '../../../components/layouts/DateCard';
-import { ResponsiveColumns } from '../../../components/layouts/ResponsiveColumns';
-import { Section } from '../../../components/layouts/Section';
-import { Row } from '../../../components/layouts/Stack';
-import { ListRow } from '../../../components/lists/ListRow';
+import { Figure } from '../basics/Figure';
+import { Pill } from '../basics/Pill';
+import { Card } from '../layouts/Card';
+import { DateCard } from '../layouts/DateCard';
+import { ResponsiveColumns } from '../layouts/ResponsiveColumns';
+import { Section } from '../layouts/Section';
+import { Row } from '../layouts/Stack';
+import { ListRow } from '../lists/ListRow';
 import { EarningsCard, type EarningsProps } from './EarningsCard';
 
 function ShiftList({ shifts }: { shifts: PayShift[] }): ReactElement {

@@ -2,15 +2,15 @@ import type { PayProblem } from '@finish-tally/core/schemas/payStatement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/basics/AppText';
-import { Icon } from '../../../components/basics/Icon';
-import { Touchable } from '../../../components/basics/Touchable';
-import { Column } from '../../../components/layouts/Stack';
-import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../../constants/layout';
-import { TONE_COLORS } from '../../../constants/theme';
-import { useOpenPath } from '../../../hooks/useAppNavigation';
-import { useColors } from '../../../hooks/useColors';
-import { useFormat } from '../../../hooks/useFormat';
+import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../constants/layout';
+import { TONE_COLORS } from '../../constants/theme';
+import { useOpenPath } from '../../hooks/useAppNavigation';
+import { useColors } from '../../hooks/useColors';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText } from '../basics/AppText';
+import { Icon } from '../basics/Icon';
+import { Touchable } from '../basics/Touchable';
+import { Column } from '../layouts/Stack';
 
 function PayProblemLink({ problem, tone }: { problem: PayProblem; tone: 'error' | 'warning' }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Command } from '../../components/basics/Button';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Command } from '../components/basics/Button';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Without `timeEntryId` the worker chooses the shift first. It stays enabled while the plan has lapsed. */
 export function useRequestCorrectionCommand(timeEntryId?: string): Command {

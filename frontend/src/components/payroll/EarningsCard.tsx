@@ -2,10 +2,10 @@ import { formatDuration, formatHourlyRate, formatMoney } from '@finish-tally/cor
 import type { PayFigures, PayLine } from '@finish-tally/core/schemas/payStatement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../../components/layouts/Card';
-import { DetailRow } from '../../../components/lists/DetailRow';
-import { ListRow } from '../../../components/lists/ListRow';
-import { useFormat } from '../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import { RowCard } from '../layouts/Card';
+import { DetailRow } from '../lists/DetailRow';
+import { ListRow } from '../lists/ListRow';
 
 export interface EarningsProps {
   figures: PayFigures;
