@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { test } from '../support/browserTest';
 import { createOfficeUser, createOwner, generateEmail, inviteUser, TEST_PASSWORD } from '../support/fixtures';
