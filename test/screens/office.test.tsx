@@ -21,7 +21,7 @@ it('opens the time log of a person on the clock from their cost so far', async (
   await clockIn(company, '2027-01-08 16:00');
   await launchAs(company.owner);
 
-  await pressControl(/Luis Ortega.*\$40\.00/);
+  await pressControl('$40.00');
 
   expect(await screen.findByLabelText('Est. gross: $40.00')).toBeOnTheScreen();
 });
