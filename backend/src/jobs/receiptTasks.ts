@@ -2,9 +2,11 @@ import { idParamsSchema, idSchema } from '@finish-tally/core/schemas/fields';
 import type { TaskList } from 'graphile-worker';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
-import { abortReading, readStoredReceipt } from '../services/receipts/receiptReading';
+import { abortReading, ReaderError, readStoredReceipt } from '../services/receipts/receiptReading';
 
-const MAX_READ_ATTEMPTS = 2;
+const MAX_READER_ATTEMPTS = 2;
+/** A crash or an outage is not the photo's fault. With backoff, these attempts span 30 seconds. */
+const MAX_JOB_ATTEMPTS = 4;
 
 const mediaFilesSchema = z.object({ companyId: idSchema, keys: z.array(z.string()) });
 
@@ -23,12 +25,12 @@ export function createReceiptReadingTasks(dependencies: Dependencies): TaskList 
     async readReceipt(payload, { job }) {
       const { id } = idParamsSchema.parse(payload);
       // An attempt during which the server crashed is counted too, but never reaches the catch block.
-      if (job.attempts > MAX_READ_ATTEMPTS) return abortReading(database, id);
+      if (job.attempts > MAX_JOB_ATTEMPTS) return abortReading(database, id);
 
       try {
         await readStoredReceipt(dependencies, id);
       } catch (error) {
-        if (job.attempts < MAX_READ_ATTEMPTS) throw error;
+        if (!(error instanceof ReaderError) || job.attempts < MAX_READER_ATTEMPTS) throw error;
         logger.error({ err: error, receiptId: id }, 'Receipt reading failed on its last attempt');
         await abortReading(database, id);
       }

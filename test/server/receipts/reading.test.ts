@@ -146,8 +146,8 @@ describe('a receipt leaves the reading status', () => {
   });
 
   it.each([
-    [1, 8437],
-    [2, null],
+    [3, 8437],
+    [4, null],
   ])('after %i attempts on a server that crashed', async (attemptCount, amountCents) => {
     const { database } = server.dependencies;
     suspendReader();

@@ -11,6 +11,9 @@ const VENDOR_HISTORY_ROW_COUNT = 500;
 /** A date that is older than this, or after the day of capture, is taken for a misread. */
 const MAX_RECEIPT_AGE_DAYS = 180;
 
+/** A failure of the reader itself, as opposed to one of the database or the media storage. */
+export class ReaderError extends Error {}
+
 /** Unconfirmed receipts are left out, so that one misread vendor does not spread. */
 async function listKnownVendors(database: Knex, companyId: string): Promise<string[]> {
   const vendors = await database('receipts')
@@ -57,7 +60,10 @@ export async function readStoredReceipt(dependencies: Dependencies, id: string):
   if (!upload?.imageKey) return;
 
   const image = await mediaStorage.readFile(upload.companyId, upload.imageKey);
-  const reading = await receiptReader.readReceipt(image, await listKnownVendors(database, upload.companyId));
+  const knownVendors = await listKnownVendors(database, upload.companyId);
+  const reading = await receiptReader.readReceipt(image, knownVendors).catch((cause: unknown) => {
+    throw new ReaderError(`The reader failed on receipt ${id}`, { cause });
+  });
   const rotatedImages =
     reading.rotationDegrees === 0 ? null : await renderReceiptImages(image, reading.rotationDegrees);
 
