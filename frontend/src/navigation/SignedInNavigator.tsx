@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { DrawerMenu } from '../components/navigation/DrawerMenu';
 import { DRAWER_WIDTH } from '../constants/layout';
 import { OFFICE_TABS, WORKER_TABS } from '../constants/sections';
@@ -20,6 +21,9 @@ import { SectionsNavigator, type SectionsNavigatorProps } from './SectionsNaviga
 import { SystemNotificationHandler } from './SystemNotificationHandler';
 
 type DrawerParams = { Main: NavigatorScreenParams<{ Sections: NavigatorScreenParams<ParamListBase> }> };
+
+// Off by default on the web, where the sections behind the open one would stay in the Tab order.
+if (!screensEnabled()) enableScreens();
 
 const Drawer = createDrawerNavigator<DrawerParams>();
 const Stack = createNativeStackNavigator();

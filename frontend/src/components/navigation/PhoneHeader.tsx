@@ -70,6 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
   header: { backgroundColor: colors.header },
   rounded: { borderBottomLeftRadius: HEADER_RADIUS, borderBottomRightRadius: HEADER_RADIUS },
   bar: { minHeight: 56, paddingHorizontal: 4 },
-  title: { flex: 1, paddingVertical: 8 },
+  title: { flex: 1, marginVertical: 8 },
   hero: { paddingHorizontal: SCREEN_PADDING + 4, paddingBottom: 20 },
 }));

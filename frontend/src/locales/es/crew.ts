@@ -19,7 +19,7 @@ export const crew: typeof english = {
     },
     roleHints: {
       worker: 'Marca entrada y solo ve sus horas y su pago.',
-      office: 'Maneja trabajos, pagos y cobros. No cuenta para el límite de tu plan.',
+      office: 'Maneja trabajos, pagos y cobros. No cuenta para tu plan.',
     },
     emptyTitle: 'Invita a tu cuadrilla',
     emptyMessage: 'Mándale un código a cada persona y podrán marcar entrada hoy.',
@@ -63,7 +63,7 @@ export const crew: typeof english = {
   payRates: {
     payRate: 'Tarifa de pago',
     perHour: '{{rate}}/h',
-    history: 'Historial de tarifas',
+    history: 'Tarifas',
     from: 'Desde el {{date}}',
     billedAt: 'Se cobra a {{rate}}/h',
     current: 'Actual',

@@ -43,7 +43,7 @@ export const proposals: typeof english = {
     sendAgain: 'Enviar de nuevo',
     shareLink: 'Compartir enlace',
     linkCopied: 'Enlace copiado. Pégalo en un mensaje para tu cliente.',
-    preview: 'Vista previa',
+    preview: 'Ver',
     email: 'Correo',
     emailTitle: 'Enviar el enlace por correo',
     emailCopy: 'Enviar copia',
