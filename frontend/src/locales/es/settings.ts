@@ -8,7 +8,7 @@ export const settings: typeof english = {
     letterheadHint: 'Aparece en cada página, correo y PDF.',
     noDetails: 'Aún sin dirección ni teléfono',
     companyName: 'Nombre de la empresa',
-    licenseNumber: 'Número de licencia',
+    licenseNumber: 'Licencia',
     logo: 'Logo de la empresa',
     addLogo: 'Agregar tu logo',
     changeLogo: 'Cambiar logo',
