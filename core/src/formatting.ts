@@ -73,7 +73,6 @@ const DATE_STYLES = {
   document: { month: 'long', day: 'numeric', year: 'numeric' }, // January 8, 2027
   weekday: { weekday: 'long' }, // Friday
   weekdayShort: { weekday: 'short' }, // Fri
-  weekdayInitial: { weekday: 'narrow' }, // F
   day: { day: 'numeric' }, // 8
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type DateStyle = keyof typeof DATE_STYLES;

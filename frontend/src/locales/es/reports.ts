@@ -67,7 +67,9 @@ export const reports: typeof english = {
     export_too_large:
       'Son {{rowCount, number}} filas, y este formato acepta {{maxRowCount, number}}. Elige menos días, un filtro u otro formato.',
     gusto_export_blocked: 'Antes de descargar este archivo hay que corregir algo de {{userName}}.',
-    quickbooks_too_many_invoices: 'Son {{itemCount, number}} facturas, y QuickBooks acepta {{maxCount, number}}. Elige menos días.',
-    quickbooks_too_many_lines: 'Son {{itemCount, number}} líneas, y QuickBooks acepta {{maxCount, number}}. Elige menos días.',
+    quickbooks_too_many_invoices:
+      'Son {{itemCount, number}} facturas, y QuickBooks acepta {{maxCount, number}}. Elige menos días.',
+    quickbooks_too_many_lines:
+      'Son {{itemCount, number}} líneas, y QuickBooks acepta {{maxCount, number}}. Elige menos días.',
   },
 };

@@ -92,7 +92,7 @@ function listAccountBodies({ text, worker, invitee, documentVersion }: Records):
 }
 
 function listCrewBodies(records: Records): Record<string, object> {
-  const { rate, entry, assignment, notification, receipt } = records;
+  const { rate, assignment, notification, receipt } = records;
   const [id, projectId, userId] = [randomUUID(), records.project.id, records.worker.id];
   const shift = { projectId, clockIn: toInstant('2027-01-07 07:00'), clockOut: toInstant('2027-01-07 15:00') };
   const raise = { hourlyRateCents: 2400, effectiveFrom: '2027-01-01' };

@@ -1,5 +1,5 @@
 import { getWeekday } from '@finish-tally/core/calendar';
-import { formatDuration, formatMoney } from '@finish-tally/core/formatting';
+import { formatDuration, formatInitials, formatMoney } from '@finish-tally/core/formatting';
 import type { Dashboard } from '@finish-tally/core/schemas/dashboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ function WeekBars({ dashboard: { weekDays, today } }: { dashboard: Dashboard }):
             ]}
           />
           <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={1}>
-            {format.date(date, 'weekdayInitial')}
+            {formatInitials(format.date(date, 'weekday'))}
           </AppText>
         </Column>
       ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/states/Notice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useProject } from '../../../hooks/useProject';
+import { useProjectBilling } from '../invoices/useBillingQueries';
 
 interface ContractNoticeProps {
   projectId: string;
@@ -11,17 +12,19 @@ interface ContractNoticeProps {
   proposalId?: string;
 }
 
-/** Warns that a signature would replace the project's contract. Renders nothing for a project without one. */
+/** Says what a proposal can do to the project's contract. Renders nothing for a project without one. */
 export function ContractNotice(params: ContractNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const contractBaseCents = useProject(params.projectId).data?.contractBaseCents;
+  const isBilledByApplications = useProjectBilling(params.projectId).data?.isBilledByApplications;
   if (!contractBaseCents) return null;
 
+  const messageKey = isBilledByApplications ? 'errors.contract_has_pay_application' : 'proposals.replacesContract';
   return (
     <Notice
       tone="warning"
-      message={t('proposals.replacesContract', { amount: formatMoney(contractBaseCents) })}
+      message={t(messageKey, { amount: formatMoney(contractBaseCents) })}
       actions={[
         { label: t('proposals.changeOrderInstead'), onPress: () => navigation.navigate('NewChangeOrder', params) },
       ]}
