@@ -29,4 +29,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // React Native loads components lazily, so with an empty cache the first render includes their transformation.
   testTimeout: 120_000,
+  // Each worker runs a server with up to 17 connections, and PostgreSQL allows 100 by default.
+  maxWorkers: 3,
 };

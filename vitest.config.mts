@@ -6,6 +6,8 @@ export default defineConfig({
     env: { TZ: 'Pacific/Honolulu' },
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Each worker runs a server with up to 17 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     projects: [
       { extends: true, test: { name: 'unit', include: ['{core,backend,dev,bench}/**/*.test.ts'], isolate: false } },
       {
