@@ -6,7 +6,7 @@ const MODULE_EXTENSION = extname(import.meta.url);
 
 /** Runs `workers/<moduleName>` in child processes, so that its CPU time and memory stay out of the server's. */
 export function createWorkerPool(moduleName: string, options: Options = {}): Tinypool {
-  return new Tinypool({
+  const pool = new Tinypool({
     filename: new URL(`./workers/${moduleName}${MODULE_EXTENSION}`, import.meta.url).href,
     runtime: 'child_process',
     serialization: 'advanced',
@@ -16,4 +16,7 @@ export function createWorkerPool(moduleName: string, options: Options = {}): Tin
     idleTimeout: 10 * 60_000,
     ...options,
   });
+  // The pool emits `error` when its child exits between tasks. Without a listener, that would end the server.
+  pool.on('error', (error: Error) => process.emitWarning(`${moduleName} failed: ${error.message}`));
+  return pool;
 }

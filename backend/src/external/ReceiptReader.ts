@@ -45,10 +45,7 @@ const DEFAULT_TIMEOUT_MS = 60_000;
 const WORKER_ENVIRONMENT = { ORT_DISABLE_TELEMETRY: '1' };
 
 function createReceiptPool(): Tinypool {
-  const pool = createWorkerPool('receiptWorker', { env: WORKER_ENVIRONMENT });
-  // The pool emits `error` when its child exits between tasks. Without a listener, that would end the server.
-  pool.on('error', (error: Error) => process.emitWarning(`Receipt worker failed: ${error.message}`));
-  return pool;
+  return createWorkerPool('receiptWorker', { env: WORKER_ENVIRONMENT });
 }
 
 function runTask(pool: Tinypool, task: ReceiptReadingTask, timeoutMs: number): Promise<ReceiptReading> {
